@@ -1,0 +1,21 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    // Each worker holds up to 22 of PostgreSQL's 100 default connections.
+    maxWorkers: 2,
+    projects: [
+      { test: { name: 'core', include: ['core/test/**/*.test.ts'], testTimeout: 60_000 } },
+      {
+        test: {
+          name: 'server',
+          include: ['{backend,dev}/test/**/*.test.ts'],
+          globalSetup: 'backend/test/support/globalSetup.ts',
+          testTimeout: 60_000,
+          hookTimeout: 120_000,
+          expect: { poll: { timeout: 10_000 } },
+        },
+      },
+    ],
+  },
+});
