@@ -1,0 +1,32 @@
+CREATE TABLE tee_sets (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  course_id uuid NOT NULL REFERENCES courses ON DELETE CASCADE,
+  name display_name NOT NULL,
+  gender text NOT NULL CHECK (gender IN ('men', 'women')),
+  unit text NOT NULL CHECK (unit IN ('yd', 'm')),
+  rating numeric(4, 1) CHECK (rating BETWEEN 15 AND 95),
+  slope integer CHECK (slope BETWEEN 55 AND 155),
+  par integer CHECK (par BETWEEN 3 AND 160),
+  -- One element per hole, NULL where unknown. A NULL pars or stroke_indexes array defers to holes.
+  lengths integer[] CHECK (10 <= ALL (lengths) AND 1200 >= ALL (lengths)),
+  pars integer[] CHECK (3 <= ALL (pars) AND 7 >= ALL (pars)),
+  stroke_indexes integer[] CHECK (1 <= ALL (stroke_indexes) AND 36 >= ALL (stroke_indexes)),
+  -- A tee set with an owner is visible to that user only. An editor publishes it by setting NULL.
+  owner_id uuid REFERENCES users ON DELETE CASCADE,
+  source_code text NOT NULL DEFAULT 'editor' REFERENCES sources,
+  updated_at timestamptz NOT NULL DEFAULT now(),
+  UNIQUE NULLS NOT DISTINCT (course_id, name, gender, owner_id)
+);
+CREATE INDEX ON tee_sets (owner_id) WHERE owner_id IS NOT NULL;
+
+-- NULL unless every element is known.
+CREATE FUNCTION sum_complete_array(elements integer[]) RETURNS integer
+LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN (SELECT sum(element) FROM unnest(elements) AS element HAVING count(element) = count(*));
+
+ALTER TABLE tee_sets
+  -- In the tee set's own unit.
+  ADD COLUMN total_length integer GENERATED ALWAYS AS (sum_complete_array(lengths)) STORED,
+  ADD COLUMN total_yards integer GENERATED ALWAYS AS (
+    round(sum_complete_array(lengths) / CASE unit WHEN 'm' THEN 0.9144 ELSE 1 END)
+  ) STORED;

@@ -1,0 +1,3 @@
+import type { ScheduledJob } from './scheduler';
+
+export const teeTimeJobs: ScheduledJob[] = [];

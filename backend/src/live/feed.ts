@@ -1,0 +1,20 @@
+import type { AppContext } from '../context';
+
+export interface ChannelPublisher {
+  hasSubscribers(channel: string): boolean;
+  getSubscribedUserIds(channel: string): string[];
+  /** Sends one frame to this server's subscribers of `channel`. Each event gains `channel`. */
+  publish<Event extends { type: string }>(channel: string, events: readonly Event[]): void;
+  /** Ends one user's subscriptions to `channel` on this server. */
+  revokeSubscription(channel: string, userId: string): void;
+}
+
+/** The family of channels whose names start with "<prefix>:". */
+export interface LiveFeed {
+  prefix: string;
+  /** Runs before a subscription is acknowledged. Throws an ApiError to refuse it. */
+  authorize(channel: string, userId: string): void | Promise<void>;
+}
+
+/** Called once per server, before the LISTEN connection opens. Subscribe to changes here. */
+export type LiveFeedFactory = (context: AppContext, publisher: ChannelPublisher) => LiveFeed;

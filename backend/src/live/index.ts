@@ -1,0 +1,4 @@
+import { socialFeeds } from './social';
+import { teeTimeFeeds } from './teeTimes';
+
+export const liveFeeds = [...teeTimeFeeds, ...socialFeeds];

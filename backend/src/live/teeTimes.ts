@@ -1,0 +1,3 @@
+import type { LiveFeedFactory } from './feed';
+
+export const teeTimeFeeds: LiveFeedFactory[] = [];

@@ -1,0 +1,3 @@
+import type { Route } from '../middleware/route';
+
+export const bagRoutes: Route[] = [];
