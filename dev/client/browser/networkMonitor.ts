@@ -1,0 +1,12 @@
+import type { NetworkMonitor } from '@marram/mobile/lib/services';
+
+export const browserNetworkMonitor: NetworkMonitor = {
+  subscribe(listener) {
+    const notifyListener = () => listener(navigator.onLine);
+    const controller = new AbortController();
+    window.addEventListener('online', notifyListener, { signal: controller.signal });
+    window.addEventListener('offline', notifyListener, { signal: controller.signal });
+    notifyListener();
+    return () => controller.abort();
+  },
+};

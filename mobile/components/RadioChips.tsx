@@ -1,0 +1,25 @@
+import { Chip, ChipGroup } from './Chip';
+
+interface RadioChipsProps<Value> {
+  label: string;
+  options: readonly { value: Value; label: string; count?: number }[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+export function RadioChips<Value>({ label, options, value, onChange }: RadioChipsProps<Value>) {
+  return (
+    <ChipGroup role="radiogroup" label={label}>
+      {options.map((option) => (
+        <Chip
+          key={String(option.value)}
+          role="radio"
+          label={option.label}
+          count={option.count}
+          isSelected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </ChipGroup>
+  );
+}

@@ -1,0 +1,3 @@
+import type { SliceRegistration } from '../../lib/store';
+
+export const exploreSlices: SliceRegistration[] = [];

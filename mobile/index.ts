@@ -1,0 +1,5 @@
+import '@expo/metro-runtime';
+import { createNativeServices } from './native';
+import { startApp } from './start';
+
+startApp(createNativeServices());

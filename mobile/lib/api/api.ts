@@ -1,0 +1,51 @@
+import { type BaseQueryFn, createApi } from '@reduxjs/toolkit/query/react';
+import { selectUserId } from '../session/sessionSlice';
+import type { AppDispatch, AppThunk } from '../store/types';
+import { isTransientError, type RequestError } from './errors';
+import { type ApiRequest, type ApiResult, sendRequest } from './request';
+import { readCachedResponse, writeCachedResponse } from './responseCache';
+import { CACHE_TAGS } from './tags';
+
+export interface EndpointRequest extends ApiRequest {
+  /** Stores each response on the device under this key, to serve when the server is unreachable. */
+  offlineCacheKey?: string;
+}
+
+/** The result of an endpoint with an offlineCacheKey. `isOutdated` marks the stored copy. */
+export type Cached<Response> = Response & { isOutdated?: true };
+
+function sendCachedRequest(request: ApiRequest, key: string, signal: AbortSignal) {
+  const thunk: AppThunk<Promise<ApiResult>> = async (dispatch, getState, { crashReporter }) => {
+    const userId = selectUserId(getState());
+    const result = await dispatch(sendRequest(request, signal));
+    if (userId === null || userId !== selectUserId(getState()) || signal.aborted) return result;
+
+    const reportError = (error: unknown) => crashReporter.recordError(error);
+    if (!result.error) {
+      writeCachedResponse(userId, key, result.data).catch(reportError);
+    } else if (isTransientError(result.error)) {
+      const response = await readCachedResponse(userId, key).catch(reportError);
+      if (response) return { data: { ...response, isOutdated: true } };
+    }
+    return result;
+  };
+  return thunk;
+}
+
+const baseQuery: BaseQueryFn<EndpointRequest, unknown, RequestError> = (request, queryApi) => {
+  const dispatch = queryApi.dispatch as AppDispatch;
+  return request.offlineCacheKey === undefined
+    ? dispatch(sendRequest(request, queryApi.signal))
+    : dispatch(sendCachedRequest(request, request.offlineCacheKey, queryApi.signal));
+};
+
+/** Each feature adds its endpoints with api.injectEndpoints. */
+export const api = createApi({
+  baseQuery,
+  tagTypes: CACHE_TAGS,
+  refetchOnReconnect: true,
+  refetchOnFocus: true,
+  refetchOnMountOrArgChange: 30,
+  keepUnusedDataFor: 300,
+  endpoints: () => ({}),
+});

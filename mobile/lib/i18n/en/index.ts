@@ -1,0 +1,12 @@
+export { account } from './account';
+export { club } from './club';
+export { common } from './common';
+export { explore } from './explore';
+export { flyover } from './flyover';
+export { map } from './map';
+export { passport } from './passport';
+export { rankings } from './rankings';
+export { scorecard } from './scorecard';
+export { search } from './search';
+export { social } from './social';
+export { teeTimes } from './teeTimes';

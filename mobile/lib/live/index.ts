@@ -1,0 +1,3 @@
+export type { ChannelListener } from './liveClient';
+export { LiveProvider, useConnectionState, useLiveChannels } from './LiveProvider';
+export type { ConnectionState } from './socketConnection';

@@ -1,0 +1,2 @@
+export { preferencesChanged } from './preferencesSlice';
+export { type Preferences, usePreferences } from './usePreferences';

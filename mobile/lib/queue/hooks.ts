@@ -1,0 +1,40 @@
+import { useEffect, useMemo } from 'react';
+import { useSelector } from 'react-redux';
+import { useIsForeground, useIsOnline } from '../connectivity';
+import { useAppDispatch } from '../store';
+import { type Draft, type QueuedWrite, selectDrafts, selectQueuedWrites } from './queueSlice';
+import { replayQueue } from './replay';
+
+const RETRY_INTERVAL_MS = 15_000;
+
+/** The unsent writes of one entity type, oldest first. */
+export function useQueuedWrites(entityType: string): QueuedWrite[] {
+  const writes = useSelector(selectQueuedWrites);
+  return useMemo(
+    () => writes.filter((write) => write.entityType === entityType),
+    [writes, entityType],
+  );
+}
+
+export function useDrafts(entityType: string): Draft[] {
+  const drafts = useSelector(selectDrafts);
+  return useMemo(
+    () => drafts.filter((draft) => draft.entityType === entityType),
+    [drafts, entityType],
+  );
+}
+
+/** Replays at launch, on reconnect, on return to the foreground, and on a timer. */
+export function useQueueReplay(): void {
+  const dispatch = useAppDispatch();
+  const hasWrites = useSelector(selectQueuedWrites).length > 0;
+  const isOnline = useIsOnline();
+  const isForeground = useIsForeground();
+
+  useEffect(() => {
+    if (!hasWrites || !isOnline || !isForeground) return;
+    void dispatch(replayQueue());
+    const timer = setInterval(() => void dispatch(replayQueue()), RETRY_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [dispatch, hasWrites, isOnline, isForeground]);
+}

@@ -1,0 +1,9 @@
+export {
+  selectIsRestoringSession,
+  selectToken,
+  selectUser,
+  sessionEnded,
+  userUpdated,
+} from './sessionSlice';
+export { restoreSession, startSession } from './thunks';
+export { useUser, useUserSync } from './useUser';

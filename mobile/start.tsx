@@ -1,0 +1,9 @@
+import { registerRootComponent } from 'expo';
+import * as SplashScreen from 'expo-splash-screen';
+import { App } from './App';
+import type { Services } from './lib/services';
+
+export function startApp(services: Services): void {
+  void SplashScreen.preventAutoHideAsync();
+  registerRootComponent(() => <App services={services} />);
+}
