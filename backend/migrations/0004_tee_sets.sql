@@ -1,3 +1,8 @@
+-- A flat array whose element n belongs to hole n.
+CREATE DOMAIN hole_values AS integer[] CHECK (
+  array_ndims(VALUE) = 1 AND array_lower(VALUE, 1) = 1 AND cardinality(VALUE) BETWEEN 1 AND 36
+);
+
 CREATE TABLE tee_sets (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   course_id uuid NOT NULL REFERENCES courses ON DELETE CASCADE,
@@ -6,11 +11,16 @@ CREATE TABLE tee_sets (
   unit text NOT NULL CHECK (unit IN ('yd', 'm')),
   rating numeric(4, 1) CHECK (rating BETWEEN 15 AND 95),
   slope integer CHECK (slope BETWEEN 55 AND 155),
+  -- Set where the card of an 18 also rates each half.
+  front_rating numeric(3, 1) CHECK (front_rating BETWEEN 15 AND 50),
+  front_slope integer CHECK (front_slope BETWEEN 55 AND 155),
+  back_rating numeric(3, 1) CHECK (back_rating BETWEEN 15 AND 50),
+  back_slope integer CHECK (back_slope BETWEEN 55 AND 155),
   par integer CHECK (par BETWEEN 3 AND 160),
   -- One element per hole, NULL where unknown. A NULL pars or stroke_indexes array defers to holes.
-  lengths integer[] CHECK (10 <= ALL (lengths) AND 1200 >= ALL (lengths)),
-  pars integer[] CHECK (3 <= ALL (pars) AND 7 >= ALL (pars)),
-  stroke_indexes integer[] CHECK (1 <= ALL (stroke_indexes) AND 36 >= ALL (stroke_indexes)),
+  lengths hole_values CHECK (10 <= ALL (lengths) AND 1200 >= ALL (lengths)),
+  pars hole_values CHECK (3 <= ALL (pars) AND 7 >= ALL (pars)),
+  stroke_indexes hole_values CHECK (1 <= ALL (stroke_indexes) AND 36 >= ALL (stroke_indexes)),
   -- A tee set with an owner is visible to that user only. An editor publishes it by setting NULL.
   owner_id uuid REFERENCES users ON DELETE CASCADE,
   source_code text NOT NULL DEFAULT 'editor' REFERENCES sources,

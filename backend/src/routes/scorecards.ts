@@ -1,3 +1,14 @@
-import type { Route } from '../middleware/route';
+import { idParamsSchema, scorecardSchema } from '@marram/core';
+import { defineRoute } from '../middleware/route';
+import { getScorecard } from '../services/scorecards';
 
-export const scorecardRoutes: Route[] = [];
+export const scorecardRoutes = [
+  defineRoute({
+    method: 'get',
+    path: '/courses/:id/holes',
+    summary: 'Get a course’s tee sets and holes',
+    params: idParamsSchema,
+    response: scorecardSchema,
+    handle: ({ params, userId }, { db }) => getScorecard(db, params.id, userId),
+  }),
+];
