@@ -1,1 +1,4 @@
-export {};
+export * from './feedSchemas';
+export * from './localTime';
+export * from './matching';
+export * from './schemas';

@@ -1,0 +1,35 @@
+import moment from 'moment-timezone';
+
+const MINUTE_MS = 60_000;
+const DAY_MS = 86_400_000;
+
+function getZone(timeZone: string): moment.MomentZone {
+  const zone = moment.tz.zone(timeZone);
+  if (!zone) throw new Error(`Unknown timeZone "${timeZone}"`);
+  return zone;
+}
+
+function formatUtcDate(instantMs: number): string {
+  return new Date(instantMs).toISOString().slice(0, 'YYYY-MM-DD'.length);
+}
+
+/** The calendar date (YYYY-MM-DD) in timeZone at instantMs. */
+export function getDateInZone(instantMs: number, timeZone: string): string {
+  return formatUtcDate(instantMs - getZone(timeZone).utcOffset(instantMs) * MINUTE_MS);
+}
+
+export function addDaysToDate(date: string, dayCount: number): string {
+  return formatUtcDate(Date.parse(date) + dayCount * DAY_MS);
+}
+
+/**
+ * The instant of a local date and HH:mm time. Null for a time that daylight saving skips, and the
+ * first occurrence of a time that it repeats.
+ */
+export function getInstantInZone(date: string, time: string, timeZone: string): Date | null {
+  const zone = getZone(timeZone);
+  const wallClockMs = Date.parse(`${date}T${time}:00Z`);
+  const offsetMinutes = zone.parse(wallClockMs);
+  const instantMs = wallClockMs + offsetMinutes * MINUTE_MS;
+  return zone.utcOffset(instantMs) === offsetMinutes ? new Date(instantMs) : null;
+}
