@@ -1,6 +1,11 @@
 import '@expo/metro-runtime';
 import { locator } from '@marram/mobile/native/locator';
 import { startApp } from '@marram/mobile/start';
+import { BrowserDatePicker } from './browser/DatePicker';
+import { browserPasskeys } from './browser/passkeys';
+import { browserPhotoPicker } from './browser/photoPicker';
+import { browserShareSheet } from './browser/shareSheet';
+import { devGoogleSignIn } from './googleSignIn';
 import { emulateFontScale } from './browser/fontScale';
 import { browserNetworkMonitor } from './browser/networkMonitor';
 import { browserTokenStore } from './browser/tokenStore';
@@ -14,4 +19,11 @@ startApp({
   crashReporter: { recordError: console.error },
   network: browserNetworkMonitor,
   locator,
+  MapView: null,
+  DatePicker: BrowserDatePicker,
+  shareSheet: browserShareSheet,
+  photoPicker: browserPhotoPicker,
+  googleSignIn: devGoogleSignIn,
+  passkeys: browserPasskeys,
+  pushGateway: null,
 });

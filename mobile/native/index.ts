@@ -1,7 +1,10 @@
 import type { Services } from '../lib/services';
+import { DatePicker } from './DatePicker';
 import { locator } from './locator';
 import { createNetworkMonitor } from './networkMonitor';
+import { photoPicker } from './photoPicker';
 import { secureTokenStore } from './secureTokenStore';
+import { shareSheet } from './shareSheet';
 
 export function createNativeServices(): Services {
   const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? 'http://localhost:4000';
@@ -11,5 +14,12 @@ export function createNativeServices(): Services {
     crashReporter: { recordError: console.error },
     network: createNetworkMonitor(apiUrl),
     locator,
+    MapView: null,
+    DatePicker,
+    shareSheet,
+    photoPicker,
+    googleSignIn: null,
+    passkeys: null,
+    pushGateway: null,
   };
 }

@@ -1,5 +1,6 @@
 import { startSession } from '../lib/session';
 import { createStore } from '../lib/store/createStore';
+import { FakeDatePicker, FakeMapView } from './fakeViews';
 
 export const TEST_USER = {
   id: '00000000-0000-4000-8000-000000000001',
@@ -29,6 +30,16 @@ export function createTestServices(overrides = {}) {
     crashReporter: { recordError: jest.fn() },
     network: { subscribe: () => () => undefined },
     locator: { getPosition: async () => null },
+    MapView: FakeMapView,
+    DatePicker: FakeDatePicker,
+    shareSheet: { share: jest.fn(async () => undefined) },
+    photoPicker: { pickPhoto: jest.fn(async () => null) },
+    googleSignIn: { requestIdToken: jest.fn(async () => 'test-id-token') },
+    passkeys: {
+      createCredential: jest.fn(async () => ({ id: 'test-credential' })),
+      getCredential: jest.fn(async () => ({ id: 'test-credential' })),
+    },
+    pushGateway: null,
     ...overrides,
   };
 }

@@ -1,6 +1,7 @@
 import { createContext, use } from 'react';
 import type { Services } from './types';
 
+export type * from './mapTypes';
 export type * from './types';
 
 export const ServicesContext = createContext<Services | null>(null);

@@ -1,1 +1,5 @@
-export const map = {} as const;
+export const map = {
+  cluster: '{{formattedCount}} courses, zoom in',
+  userPosition: 'Your location',
+  unavailable: 'Maps aren’t available in this version of Marram.',
+} as const;

@@ -1,0 +1,3 @@
+export { MapUnavailableNotice, useIsMapAvailable } from './availability';
+export { PinMap, type PinMapHandle } from './PinMap';
+export type { MapPin } from './types';
