@@ -8,11 +8,19 @@ CREATE TABLE reviews (
   text text NOT NULL CHECK (length(text) BETWEEN 20 AND 2000),
   -- Set by an editor. A hidden review is not listed and does not count toward an average.
   is_hidden boolean NOT NULL DEFAULT false,
-  created_at timestamptz NOT NULL DEFAULT now(),
-  updated_at timestamptz NOT NULL DEFAULT now(),
+  -- Millisecond precision, which a paging cursor holds exactly.
+  created_at timestamptz(3) NOT NULL DEFAULT now(),
+  updated_at timestamptz(3) NOT NULL DEFAULT now(),
   FOREIGN KEY (club_id, course_id) REFERENCES courses (club_id, id) ON UPDATE CASCADE,
   UNIQUE NULLS NOT DISTINCT (user_id, club_id, course_id)
 );
+-- One index for each sort order: newest, highest and lowest.
+CREATE INDEX ON reviews (club_id, created_at, id);
+CREATE INDEX ON reviews (club_id, stars, created_at, id);
+CREATE INDEX ON reviews (club_id, (-stars), created_at, id);
+
+-- Each id that POST /reviews has accepted. It outlives the review, so a replay cannot revive one.
+CREATE TABLE used_review_ids (id uuid PRIMARY KEY);
 
 CREATE FUNCTION count_ratings(star_counts integer[]) RETURNS integer
 LANGUAGE sql IMMUTABLE PARALLEL SAFE
@@ -71,3 +79,72 @@ CREATE TABLE saved_clubs (
   created_at timestamptz NOT NULL DEFAULT now(),
   PRIMARY KEY (user_id, club_id)
 );
+CREATE INDEX ON saved_clubs (club_id);
+
+-- An uploaded photo, whose files are in MEDIA_DIR.
+CREATE TABLE media (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  -- NULL marks the photo for deletion. The server removes its files, and then this row.
+  user_id uuid REFERENCES users ON DELETE SET NULL,
+  width integer NOT NULL,
+  height integer NOT NULL,
+  -- A data URI of a 16-pixel copy, shown while the photo loads.
+  placeholder text NOT NULL,
+  created_at timestamptz NOT NULL DEFAULT now()
+);
+CREATE INDEX ON media (user_id, created_at);
+
+CREATE TABLE club_photos (
+  id uuid PRIMARY KEY REFERENCES media ON DELETE CASCADE,
+  club_id uuid NOT NULL REFERENCES clubs,
+  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  -- Set by an editor. A hidden photo is neither listed nor served.
+  is_hidden boolean NOT NULL DEFAULT false,
+  created_at timestamptz(3) NOT NULL DEFAULT now()
+);
+CREATE INDEX ON club_photos (club_id, created_at, id);
+CREATE INDEX ON club_photos (user_id, club_id);
+
+CREATE DOMAIN report_reason AS text CHECK (VALUE IN ('spam', 'offensive', 'misleading', 'other'));
+
+CREATE TABLE reports (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  reporter_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  review_id uuid REFERENCES reviews ON DELETE CASCADE,
+  photo_id uuid REFERENCES club_photos ON DELETE CASCADE,
+  reason report_reason NOT NULL,
+  details text CHECK (length(details) <= 500),
+  created_at timestamptz NOT NULL DEFAULT now(),
+  -- Set by an editor who leaves the content visible.
+  dismissed_at timestamptz,
+  CHECK (num_nonnulls(review_id, photo_id) = 1),
+  UNIQUE NULLS NOT DISTINCT (reporter_id, review_id, photo_id)
+);
+CREATE INDEX ON reports (review_id);
+CREATE INDEX ON reports (photo_id);
+
+-- The editors' queue. A report leaves it when it is dismissed or its content is hidden.
+CREATE VIEW open_reports AS
+SELECT reports.id, reports.created_at, reason, details, clubs.name AS club_name,
+  review_id, reviews.text AS review_text, photo_id, '/media/' || photo_id || '/large.jpg' AS photo_path
+FROM reports
+LEFT JOIN reviews ON reviews.id = review_id
+LEFT JOIN club_photos ON club_photos.id = photo_id
+JOIN clubs ON clubs.id = coalesce(reviews.club_id, club_photos.club_id)
+WHERE dismissed_at IS NULL AND NOT coalesce(reviews.is_hidden, club_photos.is_hidden);
+
+CREATE TABLE corrections (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  club_id uuid NOT NULL REFERENCES clubs ON DELETE CASCADE,
+  course_id uuid,
+  topic text NOT NULL CHECK (topic IN ('details', 'location', 'scorecard', 'closed', 'other')),
+  text text NOT NULL CHECK (length(text) BETWEEN 5 AND 2000),
+  created_at timestamptz NOT NULL DEFAULT now(),
+  -- Set by an editor.
+  resolved_at timestamptz,
+  FOREIGN KEY (club_id, course_id) REFERENCES courses (club_id, id)
+    ON UPDATE CASCADE ON DELETE SET NULL (course_id)
+);
+CREATE INDEX ON corrections (user_id);
+CREATE INDEX ON corrections (club_id, course_id);

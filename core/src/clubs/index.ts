@@ -1,1 +1,4 @@
-export {};
+export * from './clubs';
+export * from './media';
+export * from './moderation';
+export * from './reviews';

@@ -1,0 +1,154 @@
+// Phones store a HEIC photo as a grid of small tiles. The JavaScript wrapper of libheif decodes the
+// whole grid at once, which takes 15 bytes per pixel, so this module uses the C API of
+// heif_tiling.h. In that API's WebAssembly form, a returned heif_error is the first argument.
+// @ts-expect-error The package has types for the module, but none for this entry point.
+import libheifBundle from 'libheif-js/wasm-bundle.js';
+
+/** @type {import('libheif-js/libheif-wasm/libheif').MainModule} */
+const libheif = libheifBundle; // eslint-disable-line @typescript-eslint/no-unsafe-assignment
+/** @type {{ HEAPU8: Uint8Array, HEAPU32: Uint32Array }} */
+const memory = libheif;
+
+const COLORSPACE_RGB = 1;
+const CHROMA_INTERLEAVED_RGB = 10;
+const CHANNEL_INTERLEAVED = 10;
+const APPLY_ROTATION = 1;
+const CHANNEL_COUNT = 3;
+// The sum of 16 x 16 samples is the most that fits in 16 bits.
+const MAX_SHRINK_FACTOR = 16;
+
+const errorPointer = libheif._malloc(16);
+const resultPointer = libheif._malloc(128);
+
+/**
+ * @typedef {{ width: number, height: number, pixels: Uint8Array }} RgbImage
+ * @typedef {{ width: number, height: number, shrinkFactor: number, sums: Uint16Array }} Canvas
+ */
+
+/** @param {number} pointer */
+function readField(pointer, fieldIndex = 0) {
+  return memory.HEAPU32[pointer / 4 + fieldIndex] ?? 0;
+}
+
+function throwOnError() {
+  const code = readField(errorPointer);
+  if (code !== 0) throw new Error(`libheif error ${code}.${readField(errorPointer, 1)}`);
+}
+
+/** @param {number} handle */
+function readTiling(handle) {
+  libheif._heif_image_handle_get_image_tiling(errorPointer, handle, APPLY_ROTATION, resultPointer);
+  throwOnError();
+  return {
+    columnCount: readField(resultPointer, 1),
+    rowCount: readField(resultPointer, 2),
+    tileWidth: readField(resultPointer, 3),
+    tileHeight: readField(resultPointer, 4),
+    topOffset: readField(resultPointer, 7),
+    leftOffset: readField(resultPointer, 8),
+  };
+}
+
+/**
+ * @param {number} handle
+ * @param {number} minLongSide
+ * @returns {Canvas}
+ */
+function createCanvas(handle, minLongSide) {
+  const fullWidth = libheif._heif_image_handle_get_width(handle);
+  const fullHeight = libheif._heif_image_handle_get_height(handle);
+  const idealFactor = Math.max(1, Math.floor(Math.max(fullWidth, fullHeight) / minLongSide));
+  const shrinkFactor = Math.min(idealFactor, MAX_SHRINK_FACTOR, fullWidth, fullHeight);
+  const width = Math.floor(fullWidth / shrinkFactor);
+  const height = Math.floor(fullHeight / shrinkFactor);
+  return { width, height, shrinkFactor, sums: new Uint16Array(width * height * CHANNEL_COUNT) };
+}
+
+/**
+ * Adds each pixel of `tile` to the canvas pixel that covers it. Edge tiles overhang the image.
+ * @param {Canvas} canvas
+ * @param {number} tile
+ * @param {number} left
+ * @param {number} top
+ */
+function addTile({ width, height, shrinkFactor, sums }, tile, left, top) {
+  const plane = libheif._heif_image_get_plane_readonly(tile, CHANNEL_INTERLEAVED, resultPointer);
+  const stride = readField(resultPointer);
+  const heap = memory.HEAPU8;
+  const right = left + libheif._heif_image_get_width(tile, CHANNEL_INTERLEAVED);
+  const bottom = top + libheif._heif_image_get_height(tile, CHANNEL_INTERLEAVED);
+
+  for (let y = Math.max(0, top); y < Math.min(bottom, height * shrinkFactor); y++) {
+    for (let x = Math.max(0, left); x < Math.min(right, width * shrinkFactor); x++) {
+      const source = plane + (y - top) * stride + (x - left) * CHANNEL_COUNT;
+      const pixelIndex = Math.floor(y / shrinkFactor) * width + Math.floor(x / shrinkFactor);
+      for (let channel = 0; channel < CHANNEL_COUNT; channel++) {
+        const target = pixelIndex * CHANNEL_COUNT + channel;
+        sums[target] = (sums[target] ?? 0) + (heap[source + channel] ?? 0);
+      }
+    }
+  }
+}
+
+/**
+ * @param {number} handle
+ * @param {number} minLongSide
+ * @param {number} maxTilePixels
+ * @returns {RgbImage | null}
+ */
+function decodeTiles(handle, minLongSide, maxTilePixels) {
+  const { columnCount, rowCount, tileWidth, tileHeight, topOffset, leftOffset } =
+    readTiling(handle);
+  if (tileWidth * tileHeight > maxTilePixels) return null;
+
+  const canvas = createCanvas(handle, minLongSide);
+  for (let row = 0; row < rowCount; row++) {
+    for (let column = 0; column < columnCount; column++) {
+      // prettier-ignore
+      libheif._heif_image_handle_decode_image_tile(
+        errorPointer, handle, resultPointer, COLORSPACE_RGB, CHROMA_INTERLEAVED_RGB, 0, column, row,
+      );
+      throwOnError();
+      const tile = readField(resultPointer);
+      addTile(canvas, tile, column * tileWidth - leftOffset, row * tileHeight - topOffset);
+      libheif._heif_image_release(tile);
+    }
+  }
+
+  const { width, height, shrinkFactor, sums } = canvas;
+  const pixels = new Uint8Array(sums.length);
+  sums.forEach((sum, index) => {
+    pixels[index] = Math.round(sum / shrinkFactor ** 2);
+  });
+  return { width, height, pixels };
+}
+
+/**
+ * Decodes the primary image upright, shrunk by the largest whole factor that keeps its long side at
+ * `minLongSide` or more. Returns null if one tile exceeds `maxTilePixels`. Throws if it is corrupt.
+ * @param {{ bytes: Uint8Array, minLongSide: number, maxTilePixels: number }} input
+ */
+export function decodeHeic({ bytes, minLongSide, maxTilePixels }) {
+  const context = libheif._heif_context_alloc();
+  const file = libheif._malloc(bytes.length);
+  let handle = 0;
+  try {
+    memory.HEAPU8.set(bytes, file);
+    libheif._heif_context_read_from_memory_without_copy(
+      errorPointer,
+      context,
+      file,
+      bytes.length,
+      0,
+    );
+    throwOnError();
+    libheif._heif_context_get_primary_image_handle(errorPointer, context, resultPointer);
+    throwOnError();
+    handle = readField(resultPointer);
+    return decodeTiles(handle, minLongSide, maxTilePixels);
+  } finally {
+    libheif._heif_image_handle_release(handle);
+    libheif._heif_context_free(context);
+    libheif._free(file);
+  }
+}

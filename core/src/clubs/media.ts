@@ -1,0 +1,33 @@
+import { z } from 'zod';
+import { idSchema, timestampSchema } from '../common';
+
+export const MAX_PHOTO_MEGABYTES = 10;
+export const MAX_PHOTO_BYTES = MAX_PHOTO_MEGABYTES * 1024 * 1024;
+
+/** An uploaded photo. `url`, `width` and `height` describe its largest size. */
+export const mediaSchema = z.object({
+  id: idSchema,
+  url: z.string(),
+  mediumUrl: z.string(),
+  thumbnailUrl: z.string(),
+  width: z.int(),
+  height: z.int(),
+  /** A data URI to show while the photo loads. */
+  placeholder: z.string(),
+});
+export type Media = z.infer<typeof mediaSchema>;
+
+export const golferPhotoSchema = mediaSchema.extend({
+  userId: idSchema,
+  displayName: z.string(),
+  createdAt: timestampSchema,
+});
+export type GolferPhoto = z.infer<typeof golferPhotoSchema>;
+
+export const golferPhotoPageSchema = z.object({
+  photos: z.array(golferPhotoSchema),
+  next: z.string().nullable(),
+});
+export type GolferPhotoPage = z.infer<typeof golferPhotoPageSchema>;
+
+export const addClubPhotoSchema = z.object({ mediaId: idSchema });
