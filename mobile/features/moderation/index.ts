@@ -1,0 +1,2 @@
+export { CorrectionSheet } from './CorrectionSheet';
+export { ReportSheet } from './ReportSheet';
