@@ -2,7 +2,7 @@ export const club = {
   linkFailed: 'No app on this phone can open that.',
   saved: { title: 'Want to play', showMore: 'Show more saved clubs' },
   photos: {
-    tooLarge: 'That photo is larger than {{megabytes}} MB.',
+    tooLarge: 'That photo is larger than {{megabytes, number}} MB.',
     pickFailed: 'Your photos couldn’t be opened. Check Marram’s access in Settings.',
   },
   report: {
@@ -15,7 +15,7 @@ export const club = {
     },
     detailsLabel: 'Details',
     detailsHint: 'Optional. Only our editors see your report.',
-    detailsInvalid: 'Use {{max}} characters or fewer.',
+    detailsInvalid: 'Use {{max, number}} characters or fewer.',
     reasonMissing: 'Choose a reason.',
     send: 'Send report',
     sent: 'Thank you. Our editors will take a look.',
@@ -32,7 +32,7 @@ export const club = {
     },
     textLabel: 'Correction',
     textHint: 'Say what it should be, and where we can check.',
-    textInvalid: 'Use {{min}} to {{max, number}} characters.',
+    textInvalid: 'Use {{min, number}} to {{max, number}} characters.',
     send: 'Send to editors',
     sent: 'Thank you. Our editors will check it.',
   },
