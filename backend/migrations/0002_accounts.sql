@@ -43,3 +43,39 @@ END $$;
 
 CREATE TRIGGER notify_session_ended AFTER DELETE ON sessions
 FOR EACH ROW EXECUTE FUNCTION notify_session_ended();
+
+-- The latest code mailed to each address, whether or not the address has an account.
+CREATE TABLE sign_in_codes (
+  email text PRIMARY KEY,
+  code_hash text NOT NULL,
+  attempt_count integer NOT NULL DEFAULT 0,
+  expires_at timestamptz NOT NULL
+);
+
+-- Counters that all servers share. rate-limiter-flexible defines the columns.
+CREATE TABLE rate_limits (
+  key varchar(255) PRIMARY KEY,
+  points integer NOT NULL DEFAULT 0,
+  -- Milliseconds since the Unix epoch.
+  expire bigint
+);
+
+CREATE TABLE passkeys (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  -- The authenticator's identifier, in base64url.
+  credential_id text NOT NULL UNIQUE,
+  public_key bytea NOT NULL,
+  signature_count bigint NOT NULL,
+  created_at timestamptz NOT NULL DEFAULT now(),
+  last_used_at timestamptz
+);
+CREATE INDEX ON passkeys (user_id);
+
+CREATE TABLE passkey_challenges (
+  challenge text PRIMARY KEY,
+  -- The user who is adding a passkey. NULL for a sign-in challenge.
+  user_id uuid REFERENCES users ON DELETE CASCADE,
+  expires_at timestamptz NOT NULL
+);
+CREATE INDEX ON passkey_challenges (user_id) WHERE user_id IS NOT NULL;

@@ -3,7 +3,7 @@ import { StartupError } from './errors';
 
 const listSetting = z
   .string()
-  .transform((text) => text.split(',').map((item) => item.trim()))
+  .transform((text) => text.split(',').map((item) => item.trim()).filter((item) => item !== ''))
   .default([]);
 
 // Each description completes the sentence "Set NAME to ...".
@@ -35,6 +35,19 @@ export const settingsSchema = z.object({
   REQUESTS_PER_MINUTE: z.coerce.number().int().min(1).default(600).describe('a positive integer'),
   CORS_ORIGINS: listSetting.describe('a comma-separated list of browser origins'),
   GOOGLE_CLIENT_IDS: listSetting.describe('a comma-separated list of OAuth client ids'),
+  IOS_APP_ID: z
+    .string()
+    .regex(/^[A-Z0-9]{10}\.[\w.-]+$/)
+    .optional()
+    .describe('the Apple team id and the bundle id, such as A1B2C3D4E5.com.example.marram'),
+  ANDROID_PACKAGE: z
+    .string()
+    .regex(/^\w+(\.\w+)+$/)
+    .optional()
+    .describe('the Android package name, such as com.example.marram'),
+  ANDROID_CERT_FINGERPRINTS: listSetting
+    .pipe(z.array(z.string().toUpperCase().regex(/^[0-9A-F]{2}(:[0-9A-F]{2}){31}$/)))
+    .describe('a comma-separated list of SHA-256 certificate fingerprints, as keytool prints them'),
   LOG_LEVEL: z
     .enum(['debug', 'info', 'warn', 'error', 'silent'])
     .default('info')

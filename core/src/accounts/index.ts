@@ -1,1 +1,4 @@
+export * from './passkeys';
+export * from './profile';
+export * from './signIn';
 export * from './user';
