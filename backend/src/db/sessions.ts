@@ -39,10 +39,8 @@ export function deleteSession(db: Queryable, sessionId: string) {
   );
 }
 
-export function deleteUserSessions(db: Queryable, userId: string) {
-  return db.queryRows<{ tokenHash: string }>(
-    sql`DELETE FROM sessions WHERE user_id = ${userId} RETURNING token_hash`,
-  );
+export async function deleteUserSessions(db: Queryable, userId: string) {
+  await db.execute(sql`DELETE FROM sessions WHERE user_id = ${userId}`);
 }
 
 export async function deleteExpiredSessions(db: Queryable) {

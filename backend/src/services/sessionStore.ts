@@ -58,8 +58,16 @@ export class SessionStore {
   }
 
   async endUserSessions(userId: string): Promise<void> {
-    const endedSessions = await deleteUserSessions(this.db, userId);
-    endedSessions.forEach(({ tokenHash }) => this.evictToken(tokenHash));
+    await deleteUserSessions(this.db, userId);
+    this.evictUser(userId);
+  }
+
+  /** Call after deleting a user's sessions, so that this server need not wait for the NOTIFY. */
+  evictUser(userId: string): void {
+    this.evictionCount += 1;
+    for (const [tokenHash, session] of [...this.cache.entries()]) {
+      if (session.userId === userId) this.cache.delete(tokenHash);
+    }
   }
 
   private evictToken(tokenHash: string): void {

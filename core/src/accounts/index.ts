@@ -1,3 +1,4 @@
+export * from './bag';
 export * from './passkeys';
 export * from './profile';
 export * from './signIn';
