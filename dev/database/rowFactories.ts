@@ -50,3 +50,18 @@ export function insertFriendship(db: Queryable, requester: Row, addressee: Row):
     status: 'accepted',
   });
 }
+
+/** Inserts in one statement. Every row has the first row's keys, and jsonb values are plain values. */
+export async function insertRows(db: Queryable, table: string, rows: object[]): Promise<void> {
+  const keys = Object.keys(rows[0] ?? {}).map((key) => [key, toSnakeCase(key)] as const);
+  if (keys.length === 0) return;
+  const columnNames = raw(keys.map(([, columnName]) => columnName).join(', '));
+  const records = rows.map((row) =>
+    Object.fromEntries(keys.map(([key, columnName]) => [columnName, (row as Columns)[key]])),
+  );
+  await db.execute(
+    sql`INSERT INTO ${raw(table)} (${columnNames})
+        SELECT ${columnNames} FROM json_populate_recordset(NULL::${raw(table)}, ${JSON.stringify(records)})`,
+    { prepare: false },
+  );
+}

@@ -5,6 +5,7 @@ import { type Environment, parseSettings, settingsSchema } from '@marram/backend
 import { createDevGoogleIssuer, DEV_GOOGLE_CLIENT_ID } from './googleIssuer';
 import { startMailServer } from './mailServer';
 import { listenOnPort } from './ports';
+import { createPictureRouter, linkShowcasePictures } from './showcasePictures';
 import { createStandInApp } from './standInServer';
 
 export interface DevServerOptions {
@@ -45,11 +46,15 @@ export async function startDevServer({
     getCurrentTime,
     googleIssuer: googleIssuer.gateway,
   });
-  const standIns = await listenOnPort(createStandInApp(googleIssuer), standInPort, settings.HOST);
+  const { db } = backend.context;
+  const standInApp = createStandInApp(googleIssuer).use(createPictureRouter(db));
+  const standIns = await listenOnPort(standInApp, standInPort, settings.HOST);
+  const standInUrl = `http://${new URL(settings.PUBLIC_URL).hostname}:${standIns.port}`;
+  await linkShowcasePictures(db, standInUrl);
 
   return {
     apiUrl: settings.PUBLIC_URL,
-    standInUrl: `http://localhost:${standIns.port}`,
+    standInUrl,
     context: backend.context,
     async close() {
       await Promise.all([standIns.close(), backend.close()]);
