@@ -1,3 +1,10 @@
 import type { SliceRegistration } from '../../lib/store';
+import { persistedSearchSchema, searchSlice } from './searchSlice';
 
-export const searchSlices: SliceRegistration[] = [];
+export { PlacePickerSheet } from './PlacePickerSheet';
+export { SearchScreen } from './SearchScreen';
+export { type NamedPlace, placeSelected } from './searchSlice';
+
+export const searchSlices: SliceRegistration[] = [
+  { slice: searchSlice, persistedSchema: persistedSearchSchema },
+];

@@ -1,1 +1,16 @@
-export const search = {} as const;
+export const search = {
+  label: 'Course, club or place',
+  hint: 'Type a course, club, town or postcode',
+  placeLabel: 'Town or postcode',
+  placeHint: 'Type a town or postcode, then choose it from the list',
+  courses: 'Courses',
+  places: 'Places',
+  recent: 'Recent',
+  moreCourses_one: 'Show {{count}} more course',
+  moreCourses_other: 'Show {{count}} more courses',
+  promptTitle: 'Where do you want to play?',
+  promptMessage: 'Search by course, club, town or postcode.',
+  noResultsTitle: 'Nothing found for “{{query}}”',
+  noResultsMessage: 'Try fewer words, or the name of a nearby town.',
+  noPlacesMessage: 'Try a larger town nearby.',
+} as const;

@@ -1,0 +1,138 @@
+import type { Coordinates, SearchResponse } from '@marram/core';
+import sql, { type Sql } from 'sql-template-tag';
+import type { Queryable } from './database';
+
+const COURSE_LIMIT = sql`20`;
+const PLACE_LIMIT = sql`6`;
+const CANDIDATES_PER_PASS = sql`60`;
+
+/** Every string is tsquery syntax. The two matches select rows, and the other queries score them. */
+export interface TextQueries {
+  courseMatch: string;
+  placeMatch: string;
+  wholeWords: string;
+  withOptionalWords: string;
+  allInName: string;
+  anyInName: string;
+  /** A name scores lower for each word that is not among these. */
+  ignoredNameWords: string[];
+}
+
+/** Folding runs in PostgreSQL, so that queries and indexed names are folded by the same code. */
+export async function foldSearchText(db: Queryable, text: string): Promise<string> {
+  const row = await db.queryRow<{ folded: string }>(
+    sql`SELECT fold_search_text(${text}) AS folded`,
+  );
+  return row.folded;
+}
+
+/** Known words that are close to a typed word, and pairs of known words that join to form it. */
+export function findSpellingCorrections(db: Queryable, typedWords: string[]) {
+  return db.queryRows<{ typedWord: string; words: string[] }>(sql`
+    SELECT typed_word, words
+    FROM unnest((SELECT ${typedWords}::text[])) AS typed_word, LATERAL (
+      (
+        SELECT ARRAY[word] AS words
+        FROM search_words, levenshtein(word, left(typed_word, 100)) AS distance
+        WHERE spelling_keys && get_spelling_keys(typed_word)
+          AND distance <= greatest(2, length(typed_word) / 3)
+        ORDER BY distance - similarity(word, typed_word), word
+        LIMIT 12
+      )
+      UNION ALL
+      SELECT parts
+      FROM generate_series(2, length(typed_word) - 3) AS head_length,
+        LATERAL (SELECT ARRAY[left(typed_word, head_length), right(typed_word, -head_length)]) AS split (parts)
+      WHERE (SELECT count(*) FROM search_words WHERE word = ANY (parts)) = 2
+    ) AS correction
+    WHERE length(typed_word) >= 3 AND typed_word !~ '[0-9]'`);
+}
+
+/**
+ * All matches of a narrow query. A broad query has too many to score, so it yields a sample plus
+ * the matches likely to score best: whole words, nearby cells and prominence tiers.
+ */
+function selectCandidates(table: Sql, match: Sql): Sql {
+  return sql`
+    WITH first_pass AS (
+      SELECT ctid, * FROM ${table} WHERE lexemes @@ ${match} LIMIT ${CANDIDATES_PER_PASS}
+    )
+    SELECT DISTINCT ON (ctid) * FROM (
+      SELECT * FROM first_pass
+      UNION ALL
+      SELECT narrowed.*
+      FROM unnest(input.narrowings) AS narrowing, LATERAL (
+        SELECT ctid, * FROM ${table} WHERE lexemes @@ (${match} && narrowing) LIMIT ${CANDIDATES_PER_PASS}
+      ) AS narrowed
+      WHERE (SELECT count(*) FROM first_pass) = ${CANDIDATES_PER_PASS}
+    ) AS passes`;
+}
+
+const RANKED_COURSES = sql`
+  SELECT course_id,
+    2 * (lexemes @@ input.all_in_name)::integer
+      + 1.5 * (lexemes @@ input.any_in_name)::integer::float8
+      + (lexemes @@ input.whole_words)::integer
+      + 0.7 * (lexemes @@ input.with_optional_words)::integer::float8
+      - 0.5 * length(ts_delete(name_words, input.ignored_name_words))::float8
+      + prominence
+      + coalesce(3.5 / (1 + (earth_point <-> input.origin) / 80), 0) AS score
+  FROM (${selectCandidates(sql`course_search_documents`, sql`input.course_match`)}) AS candidate
+  ORDER BY score DESC, course_id
+  LIMIT ${COURSE_LIMIT}`;
+
+const RANKED_PLACES = sql`
+  SELECT id, name, postcode, region, region_code, country, lat, lng,
+    postcode IS NOT NULL OR lexemes @@ '#tier1' AS is_prominent,
+    log((population + 1)::float8)
+      + (lexemes @@ input.all_in_name)::integer
+      + 1.5 * (lexemes @@ input.whole_words)::integer::float8
+      - 0.05 * length(name)::float8
+      + coalesce(2 / (1 + (to_earth_point(lat, lng) <-> input.origin) / 150), 0) AS score
+  FROM (${selectCandidates(sql`places`, sql`input.place_match`)}) AS candidate
+  ORDER BY score DESC, id
+  LIMIT ${PLACE_LIMIT}`;
+
+export function findSearchMatches(
+  db: Queryable,
+  queries: TextQueries,
+  { near, includeCourses }: { near?: Coordinates; includeCourses: boolean },
+) {
+  // Materializing the input hides its values from the planner, which then reuses one generic plan.
+  return db.queryRow<SearchResponse & { hasProminentPlace: boolean }>(sql`
+    WITH input AS MATERIALIZED (
+      SELECT
+        ${includeCourses ? queries.courseMatch : null}::tsquery AS course_match,
+        ${queries.placeMatch}::tsquery AS place_match,
+        ${queries.withOptionalWords}::tsquery AS with_optional_words,
+        ${queries.allInName}::tsquery AS all_in_name,
+        ${queries.anyInName}::tsquery AS any_in_name,
+        ${queries.ignoredNameWords}::text[] AS ignored_name_words,
+        whole_words,
+        CASE WHEN lat IS NOT NULL THEN to_earth_point(lat, lng) END AS origin,
+        ARRAY[whole_words, '#tier1', '#tier2', (
+          get_search_cell(lat - 1, lng - 1) || '|' || get_search_cell(lat - 1, lng + 1) || '|' ||
+          get_search_cell(lat + 1, lng - 1) || '|' || get_search_cell(lat + 1, lng + 1)
+        )::tsquery] AS narrowings
+      FROM (
+        VALUES (${queries.wholeWords}::tsquery, ${near?.lat}::float8, ${near?.lng}::float8)
+      ) AS parameters (whole_words, lat, lng)
+    )
+    SELECT courses, places, has_prominent_place
+    FROM input, LATERAL (
+      SELECT coalesce(json_agg(result ORDER BY score DESC, result.name), '[]') AS courses
+      FROM (${RANKED_COURSES}) AS ranked, LATERAL (
+        SELECT course.id, club.id AS "clubId", course.name, club.name AS "clubName",
+          club.access_type AS "accessType", course.holes, club.town, club.region,
+          club.region_code AS "regionCode", club.country, course.lat, course.lng
+        FROM courses course JOIN clubs club ON club.id = course.club_id
+        WHERE course.id = ranked.course_id
+      ) AS result
+    ) AS course_results, LATERAL (
+      SELECT coalesce(json_agg(result ORDER BY score DESC), '[]') AS places,
+        bool_or(is_prominent) IS TRUE AS has_prominent_place
+      FROM (${RANKED_PLACES}) AS ranked, LATERAL (
+        SELECT id, name, postcode, region, region_code AS "regionCode", country, lat, lng
+      ) AS result
+    ) AS place_results`);
+}
