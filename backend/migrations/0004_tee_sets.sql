@@ -40,3 +40,10 @@ ALTER TABLE tee_sets
   ADD COLUMN total_yards integer GENERATED ALWAYS AS (
     round(sum_complete_array(lengths) / CASE unit WHEN 'm' THEN 0.9144 ELSE 1 END)
   ) STORED;
+
+-- The ids of what a user has deleted, so that a replayed create does not restore it.
+CREATE TABLE tombstones (
+  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  entity_id uuid NOT NULL,
+  PRIMARY KEY (user_id, entity_id)
+);

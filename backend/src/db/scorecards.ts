@@ -28,7 +28,7 @@ export const TEE_SET_COLUMNS = sql`
 function selectCards(userId: string): Sql {
   return sql`
     SELECT courses.id, courses.club_id, courses.name, clubs.name AS club_name, courses.holes,
-      courses.par, courses.length_yards, courses.lat, courses.lng,
+      courses.par, courses.length_yards, courses.lat, courses.lng, clubs.time_zone,
       courses.first_nine_id, courses.second_nine_id,
       (
         SELECT coalesce(json_agg(tee_set), '[]')

@@ -1,1 +1,4 @@
-export {};
+export * from './courseHandicap';
+export * from './differential';
+export * from './handicapIndex';
+export * from './notation';

@@ -1,1 +1,4 @@
-export {};
+export * from './badges';
+export * from './passport';
+export * from './roundCard';
+export * from './rounds';

@@ -60,6 +60,7 @@ export const courseCardSchema = z.object({
     lengthYards: z.int().nullable(),
     lat: latitudeSchema,
     lng: longitudeSchema,
+    timeZone: z.string(),
     /** Set on an 18 that the club publishes for two of its nines. */
     firstNineId: idSchema.nullable(),
     secondNineId: idSchema.nullable(),

@@ -1,0 +1,18 @@
+// Handicap arithmetic runs on integers. In floating point, eight 5.4s average 5.399999999999999,
+// which truncates to 5.3.
+
+export const STANDARD_SLOPE = 113;
+
+export function toTenths(value: number): number {
+  return Math.round(value * 10);
+}
+
+/** For ratings, because half of one can end in 0.05. */
+export function toHundredths(value: number): number {
+  return Math.round(value * 100);
+}
+
+/** Adding 0 turns -0 into 0. */
+export function fromTenths(tenths: number): number {
+  return tenths / 10 + 0;
+}
