@@ -31,6 +31,7 @@ CREATE TABLE tee_sheets (
   slots json[] NOT NULL,
   -- Element n of each array describes slots[n], so that filters run without parsing JSON.
   start_times timestamptz[] NOT NULL,
+  start_minutes smallint[] NOT NULL, -- 460 is 07:40 on the course's clock.
   min_players smallint[] NOT NULL,
   open_spots smallint[] NOT NULL,
   lowest_prices integer[] NOT NULL,

@@ -34,6 +34,9 @@ export async function replaceFeedNotices(
     RETURNING id, text, starts_on, ends_on`);
 }
 
-export async function deleteNoticesEndedBefore(db: Queryable, date: string): Promise<void> {
-  await db.execute(sql`DELETE FROM club_notices WHERE ends_on < ${date}`);
+export async function deleteEndedNotices(db: Queryable, now: Date): Promise<void> {
+  await db.execute(sql`
+    DELETE FROM club_notices notice USING clubs club
+    WHERE club.id = notice.club_id
+      AND notice.ends_on < (${now}::timestamptz AT TIME ZONE club.time_zone)::date`);
 }

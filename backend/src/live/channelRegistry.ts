@@ -22,6 +22,10 @@ export class ChannelRegistry implements ChannelPublisher {
     return this.subscribersByChannel.has(channel);
   }
 
+  getChannels(prefix: string): string[] {
+    return [...this.subscribersByChannel.keys()].filter((name) => name.startsWith(`${prefix}:`));
+  }
+
   getSubscribedUserIds(channel: string): string[] {
     return [...new Set(this.getSubscribers(channel).map(({ session }) => session.userId))];
   }

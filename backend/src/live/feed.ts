@@ -2,6 +2,8 @@ import type { AppContext } from '../context';
 
 export interface ChannelPublisher {
   hasSubscribers(channel: string): boolean;
+  /** The channels that start with "<prefix>:" and have a subscriber on this server. */
+  getChannels(prefix: string): string[];
   getSubscribedUserIds(channel: string): string[];
   /** Sends one frame to this server's subscribers of `channel`. Each event gains `channel`. */
   publish<Event extends { type: string }>(channel: string, events: readonly Event[]): void;

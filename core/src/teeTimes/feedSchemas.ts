@@ -8,14 +8,13 @@ import {
   partySizeSchema,
   priceCentsSchema,
   rateHolesSchema,
+  slotIdSchema,
   teeSheetStatusSchema,
 } from './schemas';
 
 export const MAX_SLOTS_PER_DAY = 500;
 export const MAX_RATES_PER_SLOT = 8;
 const MAX_FEED_NOTICES = 20;
-
-const slotIdSchema = z.string().min(1).max(100);
 
 const feedRateSchema = z.object({
   holes: rateHolesSchema.nullable().default(null),
@@ -44,7 +43,10 @@ export type FeedSlotInput = z.input<typeof feedSlotSchema>;
 const feedSlotsSchema = z.array(feedSlotSchema).max(MAX_SLOTS_PER_DAY);
 
 const feedBatchSchema = z.object({
-  generatedAt: timestampSchema,
+  generatedAt: timestampSchema.refine(
+    (stamp) => stamp >= '1970',
+    'Expected a time in 1970 or later',
+  ),
   currency: currencyCodeSchema.optional(),
 });
 

@@ -1,3 +1,6 @@
+export * from './currency';
+export * from './daylight';
+export * from './events';
 export * from './feedSchemas';
 export * from './localTime';
 export * from './matching';

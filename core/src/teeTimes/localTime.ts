@@ -13,9 +13,14 @@ function formatUtcDate(instantMs: number): string {
   return new Date(instantMs).toISOString().slice(0, 'YYYY-MM-DD'.length);
 }
 
+/** Positive east of Greenwich. */
+export function getUtcOffsetMinutes(instantMs: number, timeZone: string): number {
+  return -getZone(timeZone).utcOffset(instantMs);
+}
+
 /** The calendar date (YYYY-MM-DD) in timeZone at instantMs. */
 export function getDateInZone(instantMs: number, timeZone: string): string {
-  return formatUtcDate(instantMs - getZone(timeZone).utcOffset(instantMs) * MINUTE_MS);
+  return formatUtcDate(instantMs + getUtcOffsetMinutes(instantMs, timeZone) * MINUTE_MS);
 }
 
 export function addDaysToDate(date: string, dayCount: number): string {
@@ -32,4 +37,15 @@ export function getInstantInZone(date: string, time: string, timeZone: string): 
   const offsetMinutes = zone.parse(wallClockMs);
   const instantMs = wallClockMs + offsetMinutes * MINUTE_MS;
   return zone.utcOffset(instantMs) === offsetMinutes ? new Date(instantMs) : null;
+}
+
+/** 460 for "07:40". */
+export function toMinuteOfDay(time: string): number {
+  return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+}
+
+/** "07:40" for 460. */
+export function toClockTime(minuteOfDay: number): string {
+  const parts = [Math.floor(minuteOfDay / 60), minuteOfDay % 60];
+  return parts.map((part) => String(part).padStart(2, '0')).join(':');
 }

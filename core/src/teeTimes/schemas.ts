@@ -16,6 +16,8 @@ export const currencyCodeSchema = z
   .string()
   .regex(/^[A-Za-z]{3}$/, 'Expected a currency code such as USD')
   .toUpperCase();
+/** Unique within its course and date. */
+export const slotIdSchema = z.string().min(1).max(100);
 export const partySizeSchema = z.int().min(1).max(MAX_PARTY_SIZE);
 /** For one player, in the currency's smallest unit. */
 export const priceCentsSchema = z.int().min(0).max(MAX_PRICE_CENTS);
@@ -35,7 +37,7 @@ export const teeTimeRateSchema = z.object({
 export type TeeTimeRate = z.infer<typeof teeTimeRateSchema>;
 
 export const teeTimeSlotSchema = z.object({
-  id: z.string().describe('Unique within its course and date'),
+  id: slotIdSchema,
   courseId: idSchema,
   startsAt: timestampSchema,
   time: clockTimeSchema.describe("startsAt on the course's clock"),
@@ -49,6 +51,13 @@ export const teeTimeSlotSchema = z.object({
   updatedAt: timestampSchema,
 });
 export type TeeTimeSlot = z.infer<typeof teeTimeSlotSchema>;
+
+export const slotReferenceSchema = z.object({
+  courseId: idSchema,
+  date: dateSchema,
+  slotId: slotIdSchema,
+});
+export type SlotReference = z.infer<typeof slotReferenceSchema>;
 
 export const clubNoticeSchema = z.object({
   id: idSchema,
@@ -91,6 +100,10 @@ export type CourseTeeSheet = z.infer<typeof courseTeeSheetSchema>;
 
 export const teeTimesResponseSchema = z.object({ courses: z.array(courseTeeSheetSchema) });
 export type TeeTimesResponse = z.infer<typeof teeTimesResponseSchema>;
+
+/** A club's unfiltered sheets for one date. `courses` is empty when the club has no feed. */
+export const clubTeeTimesSchema = teeTimesResponseSchema.extend({ date: dateSchema });
+export type ClubTeeSheets = z.infer<typeof clubTeeTimesSchema>;
 
 export const teeTimeAreaQuerySchema = z.object({
   near: nearParameter,
