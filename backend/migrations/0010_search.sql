@@ -48,7 +48,7 @@ RETURN array_to_string(words, ' ');
 -- letter from each makes them equal.
 CREATE FUNCTION get_spelling_keys(word text) RETURNS text[]
 LANGUAGE sql IMMUTABLE PARALLEL SAFE
-RETURN ARRAY[word, coalesce(nullif(metaphone(left(word, 40), 10), ''), word)]
+RETURN ARRAY[word, coalesce(nullif(dmetaphone(word), '') || right(word, 1), word)]
   || ARRAY(SELECT overlay(word PLACING '' FROM index FOR 1) FROM generate_series(1, length(word)) AS index);
 
 -- Every word that has been indexed. A word that is no longer used only adds a correction with no match.

@@ -1,13 +1,13 @@
 import { userInfo } from 'node:os';
 import { toConnectionError } from '@marram/backend/db/database';
+import { StartupError } from '@marram/backend/errors';
 import pg from 'pg';
 
-const DUPLICATE_DATABASE = '42P04';
-
-/** DATABASE_URL, or the database marram_dev on localhost as the operating-system user. */
+/** DATABASE_URL, or a database on localhost as the operating-system user. */
 export function getDevDatabaseUrl(): string {
   const user = encodeURIComponent(process.env.PGUSER ?? userInfo().username);
-  return process.env.DATABASE_URL || `postgres://${user}@localhost:5432/marram_dev`;
+  const name = process.env.CATALOGUE_DIR ? 'marram_dev_real' : 'marram_dev';
+  return process.env.DATABASE_URL || `postgres://${user}@localhost:5432/${name}`;
 }
 
 /** The URL of another database on the dev database's server. */
@@ -36,13 +36,17 @@ export async function runAsMaintenance<Result>(
 export async function createDatabase(name: string, templateName = 'template0'): Promise<string> {
   const identifier = pg.escapeIdentifier(name);
   const template = pg.escapeIdentifier(templateName);
-  try {
-    await runAsMaintenance((client) =>
-      client.query(`CREATE DATABASE ${identifier} TEMPLATE ${template} ENCODING 'UTF8'`),
-    );
-  } catch (error) {
-    if (!(error instanceof pg.DatabaseError && error.code === DUPLICATE_DATABASE)) throw error;
-  }
+  await runAsMaintenance(async (client) => {
+    const { rowCount } = await client.query('SELECT FROM pg_database WHERE datname = $1', [name]);
+    if (rowCount === 1) return;
+    await client
+      .query(`CREATE DATABASE ${identifier} TEMPLATE ${template} ENCODING 'UTF8'`)
+      .catch((error: Error) => {
+        throw new StartupError(
+          `Cannot create the database ${name} (${error.message}). Set DATABASE_URL to a role with CREATEDB.`,
+        );
+      });
+  });
   return getDatabaseUrl(name);
 }
 

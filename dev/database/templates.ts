@@ -3,7 +3,6 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 import { connectDatabase } from '@marram/backend/db/database';
 import { migrateDatabase } from '@marram/backend/db/migrate';
-import sql from 'sql-template-tag';
 import { loadSampleWorld } from '../sampleWorld';
 import { createDatabase, dropDatabase, runAsMaintenance } from './localDatabase';
 
@@ -38,7 +37,6 @@ async function populateDatabase(databaseUrl: string, catalogueDirectory?: string
   const db = await connectDatabase(databaseUrl);
   try {
     await loadSampleWorld(db, catalogueDirectory);
-    await db.execute(sql`VACUUM ANALYZE`, { prepare: false });
   } finally {
     await db.close();
   }

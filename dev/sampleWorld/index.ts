@@ -1,4 +1,5 @@
 import type { Database } from '@marram/backend/db/database';
+import sql from 'sql-template-tag';
 import { insertRows } from '../database/rowFactories';
 import { generateClubRows } from './clubRows';
 import { generateInventedClubs } from './inventedClubs';
@@ -51,4 +52,5 @@ export async function loadSampleWorld(db: Database, catalogueDirectory?: string)
 
   await loadSampleRounds(db, userIds.slice(0, FRIEND_COUNT + 1));
   await loadSampleSocial(db, userIds.slice(1, FRIEND_COUNT + 1));
+  await db.execute(sql`VACUUM ANALYZE`, { prepare: false });
 }
