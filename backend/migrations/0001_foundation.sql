@@ -31,3 +31,15 @@ RETURN cube(ARRAY[
 CREATE FUNCTION get_distance_km(origin cube, destination cube) RETURNS double precision
 LANGUAGE sql IMMUTABLE PARALLEL SAFE
 RETURN 2 * 6371.0088 * asin(least(1, cube_distance(origin, destination) / (2 * 6371.0088)));
+
+-- Lower-case words without accents or punctuation, separated by spaces. Chinese, Japanese and
+-- Korean names have no spaces, so each of their characters is a word.
+CREATE FUNCTION fold_search_text(input text) RETURNS text
+LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN btrim(regexp_replace(
+  regexp_replace(
+    replace(lower(unaccent('unaccent'::regdictionary, normalize(input, NFKC))), '''', ''),
+    '[\u3040-\u30ff\u3400-\u9fff\uac00-\ud7af]', ' \& ', 'g'
+  ),
+  '[\x01-/:-@[-`{-\u00bf\u2000-\u303f\u30fb]+', ' ', 'g'
+));

@@ -4,18 +4,6 @@
 --   @monterey       a word of the locality
 --   #tier1 #18/-61  a prominence tier and a map cell, which narrow a query that has many matches
 
--- Lower-case words without accents or punctuation, separated by spaces. Chinese, Japanese and
--- Korean names have no spaces, so each of their characters is a word.
-CREATE FUNCTION fold_search_text(input text) RETURNS text
-LANGUAGE sql IMMUTABLE PARALLEL SAFE
-RETURN btrim(regexp_replace(
-  regexp_replace(
-    replace(lower(unaccent('unaccent'::regdictionary, normalize(input, NFKC))), '''', ''),
-    '[\u3040-\u30ff\u3400-\u9fff\uac00-\ud7af]', ' \& ', 'g'
-  ),
-  '[\x01-/:-@[-`{-\u00bf\u2000-\u303f\u30fb]+', ' ', 'g'
-));
-
 CREATE FUNCTION to_lexemes(words text) RETURNS tsvector
 LANGUAGE sql IMMUTABLE PARALLEL SAFE
 RETURN array_to_tsvector(array_remove(string_to_array(words, ' '), ''));
