@@ -2,13 +2,13 @@ import { createListenerMiddleware, type Middleware } from '@reduxjs/toolkit';
 import { api } from '../api/api';
 import { clearCachedResponses } from '../api/responseCache';
 import type { Services } from '../services';
-import { getStorageKey, removeStoredKeys } from '../store/storageKeys';
+import { removePersistedSlice } from '../store/persistence';
 import type { AppState } from '../store/types';
-import { selectUserId, sessionEnded } from './sessionSlice';
+import { selectUserId, sessionEnded, sessionSlice } from './sessionSlice';
 
 /**
- * Removes the token and the cached responses when a session ends. The account's write queue and
- * preferences stay for its next sign-in, unless the account was deleted.
+ * Removes the token, the profile and the cached responses when a session ends. The account's write
+ * queue and preferences stay for its next sign-in.
  */
 export function createSessionCleanupMiddleware({
   tokenStore,
@@ -19,13 +19,16 @@ export function createSessionCleanupMiddleware({
   });
   listener.startListening({
     actionCreator: sessionEnded,
-    async effect({ payload: reason }, { dispatch, getOriginalState }) {
+    async effect(_action, { dispatch, getOriginalState }) {
       const userId = selectUserId(getOriginalState() as AppState);
       dispatch(api.util.resetApiState());
-      await tokenStore.clear();
       if (userId === null) return;
-      await clearCachedResponses(userId);
-      if (reason === 'accountDeleted') await removeStoredKeys(getStorageKey(userId, ''));
+      // A launch needs both the token and the profile, so either removal alone keeps it signed out.
+      await Promise.all([
+        tokenStore.clear(),
+        removePersistedSlice(userId, sessionSlice.name),
+        clearCachedResponses(userId),
+      ]);
     },
   });
   return listener.middleware;

@@ -5,5 +5,5 @@ export {
   sessionEnded,
   userUpdated,
 } from './sessionSlice';
-export { restoreSession, startSession } from './thunks';
+export { deleteAccount, restoreSession, signOut, startSession } from './thunks';
 export { useUser, useUserSync } from './useUser';

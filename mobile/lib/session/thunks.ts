@@ -1,8 +1,13 @@
 import type { SignInResponse } from '@marram/core';
 import { z } from 'zod';
+import type { RequestError } from '../api/errors';
+import { sendRequest } from '../api/request';
 import { readPersistedState } from '../store/persistence';
+import { getStorageKey, removeStoredKeys } from '../store/storageKeys';
 import type { AppThunk } from '../store/types';
-import { noSessionRestored, persistedSessionSchema, sessionStarted } from './sessionSlice';
+import { noSessionRestored, persistedSessionSchema, selectToken, sessionEnded, sessionStarted } from './sessionSlice';
+
+const SIGN_OUT_TIMEOUT_MS = 5000;
 
 const credentialsSchema = z.object({ token: z.string(), userId: z.string() });
 
@@ -32,5 +37,24 @@ export function restoreSession(): AppThunk<Promise<void>> {
       crashReporter.recordError(error);
     }
     dispatch(noSessionRestored());
+  };
+}
+
+/** Also signs out when the server is unreachable, because that erases the token's only copy. */
+export function signOut(): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const token = selectToken(getState());
+    await dispatch(sendRequest({ method: 'POST', url: '/auth/signout', timeoutMs: SIGN_OUT_TIMEOUT_MS }));
+    if (selectToken(getState()) === token) dispatch(sessionEnded('signedOut'));
+  };
+}
+
+/** Deletes the account and all that the device stores for it. Resolves to the error, if any. */
+export function deleteAccount(userId: string): AppThunk<Promise<RequestError | undefined>> {
+  return async (dispatch, _getState, { crashReporter }) => {
+    const { error } = await dispatch(sendRequest({ method: 'DELETE', url: '/me' }));
+    if (error) return error;
+    dispatch(sessionEnded('accountDeleted'));
+    await removeStoredKeys(getStorageKey(userId, '')).catch((storageError: unknown) => crashReporter.recordError(storageError));
   };
 }

@@ -22,6 +22,10 @@ export async function readPersistedState(userId: string): Promise<Record<string,
   return state;
 }
 
+export function removePersistedSlice(userId: string, sliceName: string): Promise<void> {
+  return AsyncStorage.removeItem(getSliceKey(userId, sliceName));
+}
+
 /** The initial state of every slice, with the stored fields applied. */
 export function hydrateState(
   registrations: SliceRegistration[],

@@ -1,0 +1,52 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { CardButton, Column, Icon, Text } from '../../components';
+import { colors, radius, spacing } from '../../lib/theme';
+import { type NamedPlace, PlacePickerSheet } from '../search';
+
+interface HomeRegionFieldProps {
+  place: NamedPlace | null;
+  isInvalid: boolean;
+  onChange: (place: NamedPlace) => void;
+}
+
+export function HomeRegionField({ place, isInvalid, onChange }: HomeRegionFieldProps) {
+  const { t } = useTranslation('account');
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const value = place?.label ?? t('profile.homePlaceholder');
+  const hint = t(isInvalid ? 'profile.homeInvalid' : 'profile.homeHint');
+
+  return (
+    <Column gap="xs">
+      <Text variant="overline" color="secondary" aria-hidden>{t('profile.home')}</Text>
+      <CardButton
+        label={t('profile.homeLabel', { value })}
+        hint={hint}
+        onPress={() => setIsPickerOpen(true)}
+        style={[styles.box, isInvalid && styles.invalid]}
+      >
+        <Icon name="location" size={18} color="secondary" />
+        <Text color={place ? 'text' : 'faint'} style={styles.value}>{value}</Text>
+        <Icon name="chevron-forward" color="secondary" />
+      </CardButton>
+      <Text role={isInvalid ? 'alert' : undefined} aria-live="polite" variant="caption" color={isInvalid ? 'bad' : 'faint'}>{hint}</Text>
+      {isPickerOpen && (
+        <PlacePickerSheet
+          title={t('profile.home')}
+          onSelect={(selectedPlace) => {
+            onChange(selectedPlace);
+            setIsPickerOpen(false);
+          }}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { minHeight: 48, flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.lg, borderRadius: radius.button },
+  invalid: { borderColor: colors.bad },
+  value: { flex: 1 },
+});

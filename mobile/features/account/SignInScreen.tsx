@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Column, ScreenScrollView, Text } from '../../components';
+import { spacing } from '../../lib/theme';
+import { DuneScene } from './DuneScene';
+import { EmailForm } from './EmailForm';
+import { OtherSignInMethods } from './OtherSignInMethods';
+
+/** Keeps the focused field's hint and the button under it above the keyboard. */
+const KEYBOARD_OFFSET = 120;
+
+export function SignInScreen() {
+  const { t } = useTranslation(['account', 'common']);
+  const insets = useSafeAreaInsets();
+  return (
+    <Column fill style={{ paddingTop: insets.top }}>
+      <ScreenScrollView bottomOffset={KEYBOARD_OFFSET} contentContainerStyle={styles.content}>
+        <Column align="center" justify="center" gap="xs" style={styles.masthead}>
+          <Text role="heading" variant="display">{t('common:appName')}</Text>
+          <Text variant="small" color="secondary" align="center">{t('signIn.tagline')}</Text>
+        </Column>
+        <DuneScene />
+        <Column style={styles.methods}>
+          <EmailForm />
+          <OtherSignInMethods />
+        </Column>
+      </ScreenScrollView>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: 0, paddingHorizontal: 0 },
+  masthead: { flexGrow: 1, paddingHorizontal: spacing.gutter, paddingTop: spacing.xl },
+  methods: { paddingHorizontal: spacing.gutter, paddingTop: spacing.sm },
+});
