@@ -9,7 +9,5 @@ CREATE TABLE bag_clubs (
   model text NOT NULL DEFAULT '' CHECK (length(model) <= 60),
   loft numeric(4, 2) CHECK (loft BETWEEN 0 AND 80),
   position integer NOT NULL,
-  -- A deleted club keeps its row, so that a replayed create cannot restore it.
-  is_deleted boolean NOT NULL DEFAULT false,
   PRIMARY KEY (user_id, id)
 );

@@ -3,7 +3,12 @@ import { StartupError } from './errors';
 
 const listSetting = z
   .string()
-  .transform((text) => text.split(',').map((item) => item.trim()).filter((item) => item !== ''))
+  .transform((text) =>
+    text
+      .split(',')
+      .map((item) => item.trim())
+      .filter((item) => item !== ''),
+  )
   .default([]);
 
 // Each description completes the sentence "Set NAME to ...".
@@ -46,7 +51,14 @@ export const settingsSchema = z.object({
     .optional()
     .describe('the Android package name, such as com.example.marram'),
   ANDROID_CERT_FINGERPRINTS: listSetting
-    .pipe(z.array(z.string().toUpperCase().regex(/^[0-9A-F]{2}(:[0-9A-F]{2}){31}$/)))
+    .pipe(
+      z.array(
+        z
+          .string()
+          .toUpperCase()
+          .regex(/^[0-9A-F]{2}(:[0-9A-F]{2}){31}$/),
+      ),
+    )
     .describe('a comma-separated list of SHA-256 certificate fingerprints, as keytool prints them'),
   LOG_LEVEL: z
     .enum(['debug', 'info', 'warn', 'error', 'silent'])

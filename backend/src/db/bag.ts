@@ -8,11 +8,11 @@ export function listBagClubs(db: Queryable, userId: string) {
     SELECT id, user_id, type, marking, brand, model, loft,
       row_number() OVER (ORDER BY position) - 1 AS position
     FROM bag_clubs
-    WHERE user_id = ${userId} AND NOT is_deleted
+    WHERE user_id = ${userId}
     ORDER BY bag_clubs.position`);
 }
 
-/** Appends the club. An id that the user has used before changes nothing. */
+/** Appends the club. An id that is already in the bag changes nothing. */
 export async function insertBagClub(db: Queryable, userId: string, club: NewBagClub) {
   await db.execute(sql`
     INSERT INTO bag_clubs (user_id, id, type, marking, brand, model, loft, position)
@@ -24,7 +24,12 @@ export async function insertBagClub(db: Queryable, userId: string, club: NewBagC
 }
 
 /** Resolves to false if the club is not in the user's bag. */
-export async function updateBagClub(db: Queryable, userId: string, clubId: string, changes: Partial<BagClubFields>) {
+export async function updateBagClub(
+  db: Queryable,
+  userId: string,
+  clubId: string,
+  changes: Partial<BagClubFields>,
+) {
   const rowCount = await db.execute(sql`
     UPDATE bag_clubs SET
       type = coalesce(${changes.type}, type),
@@ -32,14 +37,14 @@ export async function updateBagClub(db: Queryable, userId: string, clubId: strin
       brand = coalesce(${changes.brand}, brand),
       model = coalesce(${changes.model}, model),
       loft = CASE WHEN ${changes.loft === undefined} THEN loft ELSE ${changes.loft} END
-    WHERE user_id = ${userId} AND id = ${clubId} AND NOT is_deleted`);
+    WHERE user_id = ${userId} AND id = ${clubId}`);
   return rowCount > 0;
 }
 
-/** Resolves to false if the club was never in the user's bag. */
-export async function markBagClubDeleted(db: Queryable, userId: string, clubId: string) {
+/** Resolves to false if the club is not in the user's bag. */
+export async function deleteBagClub(db: Queryable, userId: string, clubId: string) {
   const rowCount = await db.execute(
-    sql`UPDATE bag_clubs SET is_deleted = true WHERE user_id = ${userId} AND id = ${clubId}`,
+    sql`DELETE FROM bag_clubs WHERE user_id = ${userId} AND id = ${clubId}`,
   );
   return rowCount > 0;
 }
@@ -51,7 +56,7 @@ export async function updateBagOrder(db: Queryable, userId: string, clubIds: str
       SELECT id, row_number() OVER (
         ORDER BY array_position(${clubIds}::uuid[], id) NULLS LAST, position
       ) AS position
-      FROM bag_clubs WHERE user_id = ${userId} AND NOT is_deleted
+      FROM bag_clubs WHERE user_id = ${userId}
     ) AS ordered
     WHERE bag_clubs.user_id = ${userId} AND bag_clubs.id = ordered.id`);
 }

@@ -9,14 +9,22 @@ interface Challenge {
   userId: string | null;
 }
 
-export async function insertChallenge(db: Queryable, { challenge, userId }: Challenge, expiresAt: Date) {
+export async function insertChallenge(
+  db: Queryable,
+  { challenge, userId }: Challenge,
+  expiresAt: Date,
+) {
   await db.execute(sql`
     INSERT INTO passkey_challenges (challenge, user_id, expires_at)
     VALUES (${challenge}, ${userId}, ${expiresAt})`);
 }
 
 /** Resolves to true at most once for each challenge, and never after its expiry. */
-export async function redeemChallenge(db: Queryable, { challenge, userId }: Challenge, currentTime: Date) {
+export async function redeemChallenge(
+  db: Queryable,
+  { challenge, userId }: Challenge,
+  currentTime: Date,
+) {
   const rowCount = await db.execute(sql`
     DELETE FROM passkey_challenges
     WHERE challenge = ${challenge}
@@ -55,7 +63,11 @@ export function insertPasskey(db: Queryable, userId: string, credential: WebAuth
     RETURNING id, created_at, last_used_at`);
 }
 
-export async function recordPasskeyUse(db: Queryable, credentialId: string, signatureCount: number) {
+export async function recordPasskeyUse(
+  db: Queryable,
+  credentialId: string,
+  signatureCount: number,
+) {
   await db.execute(sql`
     UPDATE passkeys SET signature_count = ${signatureCount}, last_used_at = now()
     WHERE credential_id = ${credentialId}`);

@@ -11,13 +11,6 @@ export function findUser(db: Queryable, userId: string) {
   return db.queryOptionalRow<User>(sql`SELECT ${USER_COLUMNS} FROM users WHERE id = ${userId}`);
 }
 
-/** Serializes the transactions that change one user's data. */
-export function findUserForUpdate(transaction: Queryable, userId: string) {
-  return transaction.queryOptionalRow<User>(
-    sql`SELECT ${USER_COLUMNS} FROM users WHERE id = ${userId} FOR NO KEY UPDATE`,
-  );
-}
-
 export async function findPasswordHash(db: Queryable, email: string): Promise<string | null> {
   const row = await db.queryOptionalRow<{ passwordHash: string | null }>(
     sql`SELECT password_hash FROM users WHERE email = ${email}`,
@@ -26,7 +19,11 @@ export async function findPasswordHash(db: Queryable, email: string): Promise<st
 }
 
 /** A password change waits until the transaction ends. */
-export function findUserByPasswordHash(transaction: Queryable, email: string, passwordHash: string) {
+export function findUserByPasswordHash(
+  transaction: Queryable,
+  email: string,
+  passwordHash: string,
+) {
   return transaction.queryOptionalRow<User>(sql`
     SELECT ${USER_COLUMNS} FROM users
     WHERE email = ${email} AND password_hash = ${passwordHash}
@@ -52,7 +49,11 @@ export function findGoogleUser(db: Queryable, subject: string) {
  * Creates the user, or links `subject` to the user who has `verifiedEmail`. Resolves to null when
  * that user is linked to another subject.
  */
-export async function upsertGoogleUser(db: Queryable, subject: string, verifiedEmail: string | null) {
+export async function upsertGoogleUser(
+  db: Queryable,
+  subject: string,
+  verifiedEmail: string | null,
+) {
   await db.execute(sql`
     INSERT INTO users (auth_subject, email) VALUES (${subject}, ${verifiedEmail})
     ON CONFLICT DO NOTHING`);

@@ -1,4 +1,10 @@
-import { bagClubUpdateSchema, bagOrderSchema, bagSchema, idParamsSchema, newBagClubSchema } from '@marram/core';
+import {
+  bagClubUpdateSchema,
+  bagOrderSchema,
+  bagSchema,
+  idParamsSchema,
+  newBagClubSchema,
+} from '@marram/core';
 import { listBagClubs } from '../db/bag';
 import { defineRoute } from '../middleware/route';
 import { addBagClub, editBagClub, removeBagClub, reorderBag } from '../services/accounts/bag';

@@ -6,7 +6,15 @@ import { startTestServer } from '../support/testServer';
 const server = await startTestServer();
 
 function createClub(fields = {}) {
-  return { id: randomUUID(), type: 'iron', marking: '7', brand: 'Dunlin', model: 'Forged', loft: 30.5, ...fields };
+  return {
+    id: randomUUID(),
+    type: 'iron',
+    marking: '7',
+    brand: 'Dunlin',
+    model: 'Forged',
+    loft: 30.5,
+    ...fields,
+  };
 }
 
 /** Resolves to a new user, and a club in that user's bag for each of `models`. */
@@ -22,7 +30,9 @@ const getModels = async (user) => (await getClubs(user)).map((club) => club.mode
 
 test('clubs are listed in the order they were added', async () => {
   const { user, clubs } = await createBag('A', 'B');
-  expect(await getClubs(user)).toEqual(clubs.map((club, position) => ({ ...club, userId: user.id, position })));
+  expect(await getClubs(user)).toEqual(
+    clubs.map((club, position) => ({ ...club, userId: user.id, position })),
+  );
 });
 
 test('a club needs only an id and a type', async () => {
@@ -31,10 +41,13 @@ test('a club needs only an id and a type', async () => {
   expect(body.clubs).toMatchObject([{ type: 'putter', brand: '', loft: null }]);
 });
 
-test.each([{ type: 'spoon' }, { loft: 81 }, { loft: -1 }, { brand: 'x'.repeat(61) }])('a club with %j gets 400', async (fields) => {
-  const { user } = await createBag();
-  expect((await user.api.post('/me/bag', createClub(fields))).status).toBe(400);
-});
+test.each([{ type: 'spoon' }, { loft: 81 }, { loft: -1 }, { brand: 'x'.repeat(61) }])(
+  'a club with %j gets 400',
+  async (fields) => {
+    const { user } = await createBag();
+    expect((await user.api.post('/me/bag', createClub(fields))).status).toBe(400);
+  },
+);
 
 test('concurrent replays of a create add one club', async () => {
   const { user } = await createBag();
@@ -53,7 +66,10 @@ test('a replayed create does not undo an edit', async () => {
 test('a replayed create does not restore a deleted club', async () => {
   const { user, clubs } = await createBag('A');
   await user.api.delete(`/me/bag/${clubs[0].id}`);
-  expect(await user.api.post('/me/bag', clubs[0])).toMatchObject({ status: 200, body: { clubs: [] } });
+  expect(await user.api.post('/me/bag', clubs[0])).toMatchObject({
+    status: 200,
+    body: { clubs: [] },
+  });
 });
 
 test('an edit of a deleted club gets 404', async () => {
@@ -62,11 +78,14 @@ test('an edit of a deleted club gets 404', async () => {
   expect((await user.api.patch(`/me/bag/${clubs[0].id}`, { model: 'B' })).status).toBe(404);
 });
 
-test.each([{ brand: '' }, { loft: null }, { type: 'wedge', loft: 56 }])('the edit %j leaves the other fields unchanged', async (changes) => {
-  const { user, clubs } = await createBag('A');
-  await user.api.patch(`/me/bag/${clubs[0].id}`, changes);
-  expect(await getClubs(user)).toMatchObject([{ ...clubs[0], ...changes }]);
-});
+test.each([{ brand: '' }, { loft: null }, { type: 'wedge', loft: 56 }])(
+  'the edit %j leaves the other fields unchanged',
+  async (changes) => {
+    const { user, clubs } = await createBag('A');
+    await user.api.patch(`/me/bag/${clubs[0].id}`, changes);
+    expect(await getClubs(user)).toMatchObject([{ ...clubs[0], ...changes }]);
+  },
+);
 
 test('a reorder sets the order', async () => {
   const { user, clubs } = await createBag('A', 'B', 'C');
@@ -83,7 +102,9 @@ test('an outdated reorder skips deleted clubs and keeps unlisted ones', async ()
 
 test('concurrent creates cannot exceed the size limit', async () => {
   const { user } = await createBag();
-  await Promise.all(Array.from({ length: MAX_BAG_CLUBS + 3 }, () => user.api.post('/me/bag', createClub())));
+  await Promise.all(
+    Array.from({ length: MAX_BAG_CLUBS + 3 }, () => user.api.post('/me/bag', createClub())),
+  );
   expect(await getClubs(user)).toHaveLength(MAX_BAG_CLUBS);
 });
 

@@ -32,7 +32,9 @@ async function signUp(email, password?) {
 }
 
 function createPasswordUser() {
-  return server.createUser({ passwordHash: hashSecret({ secret: PASSWORD, cost: MIN_BCRYPT_COST }) });
+  return server.createUser({
+    passwordHash: hashSecret({ secret: PASSWORD, cost: MIN_BCRYPT_COST }),
+  });
 }
 
 /** Sends `count` requests at once, alternating between the servers. Resolves to the statuses. */
@@ -51,7 +53,10 @@ describe('mailed codes', () => {
   test('a code creates an account with an empty display name', async () => {
     const email = createEmail();
     const { token } = await signUp(email);
-    expect((await server.createClient(token).get('/me')).body).toMatchObject({ email, displayName: '' });
+    expect((await server.createClient(token).get('/me')).body).toMatchObject({
+      email,
+      displayName: '',
+    });
   });
 
   test('requesting a code creates no account', async () => {
@@ -70,7 +75,9 @@ describe('mailed codes', () => {
   test('a code pasted with spaces is accepted', async () => {
     const email = createEmail();
     const code = await requestCode(email);
-    expect((await signIn({ email, code: ` ${code.slice(0, 3)} ${code.slice(3)}` })).status).toBe(200);
+    expect((await signIn({ email, code: ` ${code.slice(0, 3)} ${code.slice(3)}` })).status).toBe(
+      200,
+    );
   });
 
   test('the response and the mail are the same for known and unknown addresses', async () => {
@@ -82,12 +89,14 @@ describe('mailed codes', () => {
     expect(outcomes[0]).toEqual(outcomes[1]);
   });
 
-  test.each(['golfer', 'golfer@marram', 'a@marram.test, b@marram.test', 'a@marram.test\nBcc: b@marram.test'])(
-    'the address %j gets 400',
-    async (email) => {
-      expect((await server.anonymous.post('/auth/email/code', { email })).status).toBe(400);
-    },
-  );
+  test.each([
+    'golfer',
+    'golfer@marram',
+    'a@marram.test, b@marram.test',
+    'a@marram.test\nBcc: b@marram.test',
+  ])('the address %j gets 400', async (email) => {
+    expect((await server.anonymous.post('/auth/email/code', { email })).status).toBe(400);
+  });
 
   test('a wrong code does not use the error code that ends a session', async () => {
     const email = createEmail();
@@ -210,7 +219,10 @@ describe('passwords', () => {
     const runTask = vi.spyOn(server.context.workers, 'runTask').mockResolvedValue(false);
     for (const email of [user.email, createEmail()]) await signIn({ email, password: 'a guess' });
     const costTwelveHash = expect.stringMatching(/^\$2b\$12\$.{53}$/);
-    expect(runTask.mock.calls.map((call) => call[2].secretHash)).toEqual([costTwelveHash, costTwelveHash]);
+    expect(runTask.mock.calls.map((call) => call[2].secretHash)).toEqual([
+      costTwelveHash,
+      costTwelveHash,
+    ]);
   });
 
   test('passwords that differ only after 72 bytes do not match', () => {
@@ -244,14 +256,17 @@ describe('limits', () => {
   test.each([
     [1, 200],
     [3, 429],
-  ])('after %i quarter hours of 10 wrong guesses the password gets %i', async (periodCount, expectedStatus) => {
-    const { email } = await createPasswordUser();
-    for (let index = 0; index < periodCount; index += 1) {
-      await signInConcurrently(10, { email, password: 'a guess' });
-      await expireQuarterHourLimits();
-    }
-    expect((await signIn({ email, password: PASSWORD })).status).toBe(expectedStatus);
-  });
+  ])(
+    'after %i quarter hours of 10 wrong guesses the password gets %i',
+    async (periodCount, expectedStatus) => {
+      const { email } = await createPasswordUser();
+      for (let index = 0; index < periodCount; index += 1) {
+        await signInConcurrently(10, { email, password: 'a guess' });
+        await expireQuarterHourLimits();
+      }
+      expect((await signIn({ email, password: PASSWORD })).status).toBe(expectedStatus);
+    },
+  );
 
   test('correct passwords do not count toward the limit', async () => {
     const { email } = await createPasswordUser();
@@ -267,14 +282,18 @@ describe('limits', () => {
 
   test('an address receives at most 10 codes an hour', async () => {
     const email = createEmail();
-    await Promise.all(Array.from({ length: 12 }, () => server.anonymous.post('/auth/email/code', { email })));
+    await Promise.all(
+      Array.from({ length: 12 }, () => server.anonymous.post('/auth/email/code', { email })),
+    );
     expect(server.mails.filter((mail) => mail.to === email)).toHaveLength(10);
   });
 
   test('one IP address cannot mail codes to unlimited addresses', async () => {
     await requestCode(createEmail(), strictServer);
     await requestCode(createEmail(), strictServer);
-    const { status } = await strictServer.anonymous.post('/auth/email/code', { email: createEmail() });
+    const { status } = await strictServer.anonymous.post('/auth/email/code', {
+      email: createEmail(),
+    });
     expect(status).toBe(429);
   });
 });

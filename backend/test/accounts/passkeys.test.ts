@@ -15,8 +15,10 @@ const server = await startTestServer({
 
 afterEach(() => server.setTime(null));
 
-const getRegistrationOptions = async (user) => (await user.api.post('/auth/passkey/register/challenge')).body;
-const postRegistration = (user, registration) => user.api.post('/auth/passkey/register/verify', registration);
+const getRegistrationOptions = async (user) =>
+  (await user.api.post('/auth/passkey/register/challenge')).body;
+const postRegistration = (user, registration) =>
+  user.api.post('/auth/passkey/register/verify', registration);
 const getSignInOptions = async () => (await server.anonymous.post('/auth/passkey/challenge')).body;
 const postAssertion = (assertion) => server.anonymous.post('/auth/passkey/verify', assertion);
 
@@ -26,7 +28,8 @@ async function createPasskeyUser() {
   const registration = authenticator.createRegistration(await getRegistrationOptions(user));
   const { status, body: passkey } = await postRegistration(user, registration);
   expect(status).toBe(201);
-  const signChallenge = async (overrides?) => authenticator.createAssertion(await getSignInOptions(), overrides);
+  const signChallenge = async (overrides?) =>
+    authenticator.createAssertion(await getSignInOptions(), overrides);
   return { user, authenticator, registration, passkey, signChallenge };
 }
 
@@ -107,7 +110,10 @@ test('an attestation format with a certificate chain is refused before it is ver
   const user = await server.createUser();
   const options = await getRegistrationOptions(user);
   const authenticator = createAuthenticator(server.settings.PUBLIC_URL);
-  await postRegistration(user, authenticator.createRegistration(options, { format: 'android-key' }));
+  await postRegistration(
+    user,
+    authenticator.createRegistration(options, { format: 'android-key' }),
+  );
   expect(server.logLines.join('')).toContain('Unexpected attestation format');
 });
 
@@ -127,7 +133,11 @@ test('the asset links file grants credentials to the Android app', async () => {
   expect(body).toEqual([
     {
       relation: expect.arrayContaining(['delegate_permission/common.get_login_creds']),
-      target: { namespace: 'android_app', package_name: 'test.marram', sha256_cert_fingerprints: [FINGERPRINT] },
+      target: {
+        namespace: 'android_app',
+        package_name: 'test.marram',
+        sha256_cert_fingerprints: [FINGERPRINT],
+      },
     },
   ]);
 });

@@ -9,13 +9,22 @@ const CREDENTIAL_DATA_FLAG = 0x40;
 function encodePublicKey(publicKey) {
   const { x, y } = publicKey.export({ format: 'jwk' });
   return isoCBOR.encode(
-    new Map([[1, 2], [3, -7], [-1, 1], [-2, Buffer.from(x, 'base64url')], [-3, Buffer.from(y, 'base64url')]]),
+    new Map([
+      [1, 2],
+      [3, -7],
+      [-1, 1],
+      [-2, Buffer.from(x, 'base64url')],
+      [-3, Buffer.from(y, 'base64url')],
+    ]),
   );
 }
 
 /** The signature counter stays 0, as it does in passkeys that sync between devices. */
 function encodeAuthenticatorData(relyingPartyId, flags) {
-  return Buffer.concat([hash('sha256', relyingPartyId, 'buffer'), Buffer.from([flags, 0, 0, 0, 0])]);
+  return Buffer.concat([
+    hash('sha256', relyingPartyId, 'buffer'),
+    Buffer.from([flags, 0, 0, 0, 0]),
+  ]);
 }
 
 /** A WebAuthn authenticator that holds one credential. */
@@ -25,7 +34,10 @@ export function createAuthenticator(defaultOrigin) {
   const id = credentialId.toString('base64url');
 
   function toCredentialJson(fields) {
-    const entries = Object.entries(fields).map(([name, bytes]) => [name, Buffer.from(bytes).toString('base64url')]);
+    const entries = Object.entries(fields).map(([name, bytes]) => [
+      name,
+      Buffer.from(bytes).toString('base64url'),
+    ]);
     return { id, rawId: id, type: 'public-key', response: Object.fromEntries(entries) };
   }
 
@@ -41,8 +53,14 @@ export function createAuthenticator(defaultOrigin) {
         encodePublicKey(publicKey),
       ]);
       return toCredentialJson({
-        clientDataJSON: JSON.stringify({ type: 'webauthn.create', challenge, origin: defaultOrigin }),
-        attestationObject: isoCBOR.encode(new Map(Object.entries({ fmt: format, attStmt: new Map(), authData }))),
+        clientDataJSON: JSON.stringify({
+          type: 'webauthn.create',
+          challenge,
+          origin: defaultOrigin,
+        }),
+        attestationObject: isoCBOR.encode(
+          new Map(Object.entries({ fmt: format, attStmt: new Map(), authData })),
+        ),
       });
     },
 
@@ -50,8 +68,15 @@ export function createAuthenticator(defaultOrigin) {
       const flags = USER_PRESENT_FLAG | (isUserVerified ? USER_VERIFIED_FLAG : 0);
       const authenticatorData = encodeAuthenticatorData(rpId, flags);
       const clientDataJSON = JSON.stringify({ type: 'webauthn.get', challenge, origin });
-      const signedData = Buffer.concat([authenticatorData, hash('sha256', clientDataJSON, 'buffer')]);
-      return toCredentialJson({ clientDataJSON, authenticatorData, signature: sign('sha256', signedData, privateKey) });
+      const signedData = Buffer.concat([
+        authenticatorData,
+        hash('sha256', clientDataJSON, 'buffer'),
+      ]);
+      return toCredentialJson({
+        clientDataJSON,
+        authenticatorData,
+        signature: sign('sha256', signedData, privateKey),
+      });
     },
   };
 }

@@ -35,10 +35,13 @@ export const emailSignInSchema = z
     password: passwordSchema.optional().describe('With a code, this becomes the new password'),
   })
   .refine(({ code, password }) => code ?? password, 'Expected a code or a password')
-  .refine(({ code, password }) => !code || newPasswordSchema.optional().safeParse(password).success, {
-    path: ['password'],
-    error: `Expected at least ${MIN_PASSWORD_LENGTH} characters`,
-  });
+  .refine(
+    ({ code, password }) => !code || newPasswordSchema.optional().safeParse(password).success,
+    {
+      path: ['password'],
+      error: `Expected at least ${MIN_PASSWORD_LENGTH} characters`,
+    },
+  );
 export type EmailSignIn = z.infer<typeof emailSignInSchema>;
 
 export const googleSignInSchema = z.object({ idToken: z.string().min(1).max(8192) });

@@ -4,7 +4,15 @@ import { colors } from '../../lib/theme';
 
 /** Each blade of a tuft as [x, y] of its tip, relative to the root. The wind blows to the right. */
 const BLADE_TIPS = [
-  [-26, -44], [-15, -66], [-4, -82], [9, -96], [20, -78], [31, -86], [38, -60], [50, -46], [44, -24],
+  [-26, -44],
+  [-15, -66],
+  [-4, -82],
+  [9, -96],
+  [20, -78],
+  [31, -86],
+  [38, -60],
+  [50, -46],
+  [44, -24],
 ] as const;
 
 const TUFT_PATH = BLADE_TIPS.map(([tipX, tipY], index) => {
@@ -39,9 +47,19 @@ export function DuneScene() {
 
         <Path d="M0 126H390V210H0Z" fill={colors.card} />
         <Path d="M0 126H390" stroke={colors.accentLine} />
-        <Path d="M168 132H222M176 138H214M183 144H207M190 150H200" stroke={colors.accent} strokeOpacity={0.65} strokeWidth={1.5} strokeLinecap="round" />
+        <Path
+          d="M168 132H222M176 138H214M183 144H207M190 150H200"
+          stroke={colors.accent}
+          strokeOpacity={0.65}
+          strokeWidth={1.5}
+          strokeLinecap="round"
+        />
 
-        <Path d="M90 196C150 166 205 158 250 154S325 140 392 135V212H90Z" fill={colors.raised} stroke={colors.control} />
+        <Path
+          d="M90 196C150 166 205 158 250 154S325 140 392 135V212H90Z"
+          fill={colors.raised}
+          stroke={colors.control}
+        />
         <Ellipse cx={286} cy={165} rx={44} ry={6.5} fill={colors.good} fillOpacity={0.24} />
         <Ellipse cx={290} cy={165} rx={3.5} ry={1.2} fill={colors.page} />
         <Path d="M290 165V94" stroke={colors.text} strokeWidth={1.5} strokeLinecap="round" />
@@ -52,7 +70,11 @@ export function DuneScene() {
             <Path d={TUFT_PATH} fill={colors.accent} fillOpacity={opacity} />
           </G>
         ))}
-        <Path d="M-2 168C50 164 90 180 150 192S300 208 392 190V214H-2Z" fill={colors.page} stroke={colors.accentLine} />
+        <Path
+          d="M-2 168C50 164 90 180 150 192S300 208 392 190V214H-2Z"
+          fill={colors.page}
+          stroke={colors.accentLine}
+        />
       </Svg>
     </View>
   );

@@ -73,14 +73,23 @@ export function EmailForm() {
         />
       )}
       <Column>
-        <Button variant="primary" label={t(isUsingPassword ? 'signIn.submit' : 'signIn.continue')} isBusy={isBusy} onPress={submitForm} />
+        <Button
+          variant="primary"
+          label={t(isUsingPassword ? 'signIn.submit' : 'signIn.continue')}
+          isBusy={isBusy}
+          onPress={submitForm}
+        />
         <Row wrap justify={isUsingPassword ? 'space-between' : 'center'}>
           <TextButton
             label={t(isUsingPassword ? 'signIn.useCode' : 'signIn.usePassword')}
             onPress={() => setIsUsingPassword(!isUsingPassword)}
           />
           {isUsingPassword && (
-            <TextButton label={t('signIn.forgotPassword')} disabled={isBusy} onPress={() => void resetPassword()} />
+            <TextButton
+              label={t('signIn.forgotPassword')}
+              disabled={isBusy}
+              onPress={() => void resetPassword()}
+            />
           )}
         </Row>
       </Column>

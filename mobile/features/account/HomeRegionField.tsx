@@ -19,7 +19,9 @@ export function HomeRegionField({ place, isInvalid, onChange }: HomeRegionFieldP
 
   return (
     <Column gap="xs">
-      <Text variant="overline" color="secondary" aria-hidden>{t('profile.home')}</Text>
+      <Text variant="overline" color="secondary" aria-hidden>
+        {t('profile.home')}
+      </Text>
       <CardButton
         label={t('profile.homeLabel', { value })}
         hint={hint}
@@ -27,10 +29,19 @@ export function HomeRegionField({ place, isInvalid, onChange }: HomeRegionFieldP
         style={[styles.box, isInvalid && styles.invalid]}
       >
         <Icon name="location" size={18} color="secondary" />
-        <Text color={place ? 'text' : 'faint'} style={styles.value}>{value}</Text>
+        <Text color={place ? 'text' : 'faint'} style={styles.value}>
+          {value}
+        </Text>
         <Icon name="chevron-forward" color="secondary" />
       </CardButton>
-      <Text role={isInvalid ? 'alert' : undefined} aria-live="polite" variant="caption" color={isInvalid ? 'bad' : 'faint'}>{hint}</Text>
+      <Text
+        role={isInvalid ? 'alert' : undefined}
+        aria-live="polite"
+        variant="caption"
+        color={isInvalid ? 'bad' : 'faint'}
+      >
+        {hint}
+      </Text>
       {isPickerOpen && (
         <PlacePickerSheet
           title={t('profile.home')}
@@ -46,7 +57,13 @@ export function HomeRegionField({ place, isInvalid, onChange }: HomeRegionFieldP
 }
 
 const styles = StyleSheet.create({
-  box: { minHeight: 48, flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.lg, borderRadius: radius.button },
+  box: {
+    minHeight: 48,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: spacing.lg,
+    borderRadius: radius.button,
+  },
   invalid: { borderColor: colors.bad },
   value: { flex: 1 },
 });

@@ -15,7 +15,9 @@ export function OtherSignInMethods() {
     <Column gap="sm">
       <Row gap="lg" style={styles.divider}>
         <View style={styles.rule} />
-        <Text variant="overline" color="faint">{t('signIn.or')}</Text>
+        <Text variant="overline" color="faint">
+          {t('signIn.or')}
+        </Text>
         <View style={styles.rule} />
       </Row>
       {googleSignIn && (

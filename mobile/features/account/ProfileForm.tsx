@@ -8,7 +8,13 @@ import { HomeRegionField } from './HomeRegionField';
 import { ProfilePhotoField } from './ProfilePhotoField';
 import type { ProfileFormState } from './useProfileForm';
 
-export function ProfileForm({ state, submitLabel }: { state: ProfileFormState; submitLabel: string }) {
+export function ProfileForm({
+  state,
+  submitLabel,
+}: {
+  state: ProfileFormState;
+  submitLabel: string;
+}) {
   const { t } = useTranslation('account');
   const { isNewProfile, isSaving, saveProfile } = state;
   const { control, getFieldState, resetField, setFocus } = state.form;
@@ -64,8 +70,18 @@ export function ProfileForm({ state, submitLabel }: { state: ProfileFormState; s
         autoCorrect={false}
         enterKeyHint="done"
       />
-      <HomeRegionField place={home.field.value} isInvalid={home.fieldState.invalid} onChange={home.field.onChange} />
-      <Button variant="primary" label={submitLabel} isBusy={isSaving} disabled={isUploading} onPress={() => void saveProfile()} />
+      <HomeRegionField
+        place={home.field.value}
+        isInvalid={home.fieldState.invalid}
+        onChange={home.field.onChange}
+      />
+      <Button
+        variant="primary"
+        label={submitLabel}
+        isBusy={isSaving}
+        disabled={isUploading}
+        onPress={() => void saveProfile()}
+      />
     </>
   );
 }

@@ -9,13 +9,31 @@ interface ProfilePhotoFieldProps {
   onRemove: () => void;
 }
 
-export function ProfilePhotoField({ displayName, photoUrl, isUploading, onPick, onRemove }: ProfilePhotoFieldProps) {
+export function ProfilePhotoField({
+  displayName,
+  photoUrl,
+  isUploading,
+  onPick,
+  onRemove,
+}: ProfilePhotoFieldProps) {
   const { t } = useTranslation('account');
   return (
     <Row wrap gap="lg">
       <Avatar name={displayName} photoUrl={photoUrl} size={72} />
-      <Button icon="camera" label={t(photoUrl === null ? 'profile.addPhoto' : 'profile.changePhoto')} isBusy={isUploading} onPress={onPick} />
-      {photoUrl !== null && <IconButton icon="trash" color="secondary" label={t('profile.removePhoto')} onPress={onRemove} />}
+      <Button
+        icon="camera"
+        label={t(photoUrl === null ? 'profile.addPhoto' : 'profile.changePhoto')}
+        isBusy={isUploading}
+        onPress={onPick}
+      />
+      {photoUrl !== null && (
+        <IconButton
+          icon="trash"
+          color="secondary"
+          label={t('profile.removePhoto')}
+          onPress={onRemove}
+        />
+      )}
     </Row>
   );
 }

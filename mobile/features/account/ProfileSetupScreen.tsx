@@ -16,7 +16,11 @@ export function ProfileSetupScreen() {
         <Text color="secondary">{t('profile.setupIntro')}</Text>
         <ProfileForm state={formState} submitLabel={t('profile.finish')} />
         <Row justify="center">
-          <TextButton color="secondary" label={t('profile.switchAccount')} onPress={() => void dispatch(signOut())} />
+          <TextButton
+            color="secondary"
+            label={t('profile.switchAccount')}
+            onPress={() => void dispatch(signOut())}
+          />
         </Row>
       </ScreenScrollView>
     </Screen>

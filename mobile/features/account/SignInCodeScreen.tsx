@@ -1,12 +1,27 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { emailSchema, MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH, newPasswordSchema, SIGN_IN_CODE_LIFETIME_MINUTES, signInCodeSchema } from '@marram/core';
+import {
+  emailSchema,
+  MAX_PASSWORD_LENGTH,
+  MIN_PASSWORD_LENGTH,
+  newPasswordSchema,
+  SIGN_IN_CODE_LIFETIME_MINUTES,
+  signInCodeSchema,
+} from '@marram/core';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { z } from 'zod';
-import { Button, Column, FormTextField, Screen, ScreenScrollView, SwitchRow, Text } from '../../components';
+import {
+  Button,
+  Column,
+  FormTextField,
+  Screen,
+  ScreenScrollView,
+  SwitchRow,
+  Text,
+} from '../../components';
 import { fonts } from '../../lib/theme';
 import { showErrorToast, showSuccessToast } from '../../lib/toast';
 import { useRequestSignInCodeMutation } from './accountApi';
@@ -63,7 +78,12 @@ function CodeForm({ email, isPasswordReset }: { email: string; isPasswordReset: 
         style={styles.code}
       />
       {!isPasswordReset && (
-        <SwitchRow label={t('code.addPassword')} description={t('code.addPasswordHint')} value={isSettingPassword} onChange={setIsSettingPassword} />
+        <SwitchRow
+          label={t('code.addPassword')}
+          description={t('code.addPasswordHint')}
+          value={isSettingPassword}
+          onChange={setIsSettingPassword}
+        />
       )}
       {isSettingPassword && (
         <PasswordField
@@ -71,7 +91,10 @@ function CodeForm({ email, isPasswordReset }: { email: string; isPasswordReset: 
           name="password"
           label={t('code.newPassword')}
           hint={t('code.newPasswordHint', { length: MIN_PASSWORD_LENGTH })}
-          invalidMessage={t('code.newPasswordInvalid', { length: MIN_PASSWORD_LENGTH, maxLength: MAX_PASSWORD_LENGTH })}
+          invalidMessage={t('code.newPasswordInvalid', {
+            length: MIN_PASSWORD_LENGTH,
+            maxLength: MAX_PASSWORD_LENGTH,
+          })}
           autoComplete="new-password"
           onSubmitEditing={submitForm}
         />

@@ -17,8 +17,12 @@ export function SignInScreen() {
     <Column fill style={{ paddingTop: insets.top }}>
       <ScreenScrollView bottomOffset={KEYBOARD_OFFSET} contentContainerStyle={styles.content}>
         <Column align="center" justify="center" gap="xs" style={styles.masthead}>
-          <Text role="heading" variant="display">{t('common:appName')}</Text>
-          <Text variant="small" color="secondary" align="center">{t('signIn.tagline')}</Text>
+          <Text role="heading" variant="display">
+            {t('common:appName')}
+          </Text>
+          <Text variant="small" color="secondary" align="center">
+            {t('signIn.tagline')}
+          </Text>
         </Column>
         <DuneScene />
         <Column style={styles.methods}>

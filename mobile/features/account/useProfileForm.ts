@@ -1,5 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { coordinatesSchema, displayNameSchema, formatNearParameter, handleSchema, type User } from '@marram/core';
+import {
+  coordinatesSchema,
+  displayNameSchema,
+  formatNearParameter,
+  handleSchema,
+  type User,
+} from '@marram/core';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { isRequestError } from '../../lib/api';

@@ -22,7 +22,9 @@ function requestEmailSignIn(credentials: EmailSignIn): SignInRequest {
 function requestGoogleSignIn(googleSignIn: GoogleSignIn): SignInRequest {
   return async (dispatch) => {
     const idToken = await googleSignIn.requestIdToken();
-    return idToken === null ? null : dispatch(endpoints.signInWithGoogle.initiate(idToken)).unwrap();
+    return idToken === null
+      ? null
+      : dispatch(endpoints.signInWithGoogle.initiate(idToken)).unwrap();
   };
 }
 

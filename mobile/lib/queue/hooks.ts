@@ -1,8 +1,15 @@
-import { useEffect, useMemo } from 'react';
+import { addListener, removeListener } from '@reduxjs/toolkit';
+import { useEffect, useEffectEvent, useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import { useIsForeground, useIsOnline } from '../connectivity';
 import { useAppDispatch } from '../store';
-import { type Draft, type QueuedWrite, selectDrafts, selectQueuedWrites } from './queueSlice';
+import {
+  type Draft,
+  type QueuedWrite,
+  selectDrafts,
+  selectQueuedWrites,
+  writeSynced,
+} from './queueSlice';
 import { replayQueue } from './replay';
 
 const RETRY_INTERVAL_MS = 15_000;
@@ -22,6 +29,26 @@ export function useDrafts(entityType: string): Draft[] {
     () => drafts.filter((draft) => draft.entityType === entityType),
     [drafts, entityType],
   );
+}
+
+/** Calls `onSynced` with the server's response, at the moment a write leaves the queue. */
+export function useWriteSynced<Response>(
+  entityType: string,
+  onSynced: (response: Response) => void,
+): void {
+  const dispatch = useAppDispatch();
+  const handleSynced = useEffectEvent(onSynced);
+
+  useEffect(() => {
+    const listener = {
+      actionCreator: writeSynced,
+      effect({ payload }: ReturnType<typeof writeSynced>) {
+        if (payload.entityType === entityType) handleSynced(payload.response as Response);
+      },
+    };
+    dispatch(addListener(listener));
+    return () => void dispatch(removeListener(listener));
+  }, [dispatch, entityType]);
 }
 
 /** Replays at launch, on reconnect, on return to the foreground, and on a timer. */

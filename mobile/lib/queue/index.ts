@@ -1,3 +1,9 @@
-export { useDrafts, useQueuedWrites, useQueueReplay } from './hooks';
-export { type Draft, draftDiscarded, type QueuedWrite, selectQueuedWrites } from './queueSlice';
+export { useDrafts, useQueuedWrites, useQueueReplay, useWriteSynced } from './hooks';
+export {
+  type Draft,
+  draftDiscarded,
+  type QueuedWrite,
+  selectQueuedWrites,
+  writeSynced,
+} from './queueSlice';
 export { submitWrite, type WriteOutcome } from './replay';

@@ -13,7 +13,8 @@ const queuedWriteSchema = z.object({
   body: z.record(z.string(), z.unknown()).optional(),
   /** Not sent. What a screen needs to draw the pending item, such as the course's name. */
   preview: z.unknown().optional(),
-  invalidatedTags: z.array(z.enum(CACHE_TAGS)),
+  // A tag that an app update has removed must not invalidate the stored queue.
+  invalidatedTags: z.array(z.enum(CACHE_TAGS)).catch([...CACHE_TAGS]),
   createdAt: z.string(),
 });
 export type QueuedWrite = z.infer<typeof queuedWriteSchema>;
@@ -38,7 +39,7 @@ export const queueSlice = createSlice({
       state.writes.push(payload);
       state.drafts = state.drafts.filter((draft) => draft.entityId !== payload.entityId);
     },
-    writeSynced(state, { payload }: PayloadAction<QueuedWrite>) {
+    writeSynced(state, { payload }: PayloadAction<QueuedWrite & { response: unknown }>) {
       state.writes = state.writes.filter((write) => write.id !== payload.id);
       state.drafts = state.drafts.filter((draft) => draft.entityId !== payload.entityId);
     },

@@ -52,7 +52,7 @@ export function replayQueue(): AppThunk<Promise<void>> {
       if (outcome.status === 'queued' || !isSameSession()) break;
 
       if (outcome.status === 'synced') {
-        dispatch(writeSynced(write));
+        dispatch(writeSynced({ ...write, response: outcome.data }));
       } else {
         dispatch(
           writeRefused({ ...write, reason: outcome.error.message, code: outcome.error.code }),

@@ -5,7 +5,13 @@ import { sendRequest } from '../api/request';
 import { readPersistedState } from '../store/persistence';
 import { getStorageKey, removeStoredKeys } from '../store/storageKeys';
 import type { AppThunk } from '../store/types';
-import { noSessionRestored, persistedSessionSchema, selectToken, sessionEnded, sessionStarted } from './sessionSlice';
+import {
+  noSessionRestored,
+  persistedSessionSchema,
+  selectToken,
+  sessionEnded,
+  sessionStarted,
+} from './sessionSlice';
 
 const SIGN_OUT_TIMEOUT_MS = 5000;
 
@@ -44,7 +50,9 @@ export function restoreSession(): AppThunk<Promise<void>> {
 export function signOut(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const token = selectToken(getState());
-    await dispatch(sendRequest({ method: 'POST', url: '/auth/signout', timeoutMs: SIGN_OUT_TIMEOUT_MS }));
+    await dispatch(
+      sendRequest({ method: 'POST', url: '/auth/signout', timeoutMs: SIGN_OUT_TIMEOUT_MS }),
+    );
     if (selectToken(getState()) === token) dispatch(sessionEnded('signedOut'));
   };
 }
@@ -55,6 +63,8 @@ export function deleteAccount(userId: string): AppThunk<Promise<RequestError | u
     const { error } = await dispatch(sendRequest({ method: 'DELETE', url: '/me' }));
     if (error) return error;
     dispatch(sessionEnded('accountDeleted'));
-    await removeStoredKeys(getStorageKey(userId, '')).catch((storageError: unknown) => crashReporter.recordError(storageError));
+    await removeStoredKeys(getStorageKey(userId, '')).catch((storageError: unknown) =>
+      crashReporter.recordError(storageError),
+    );
   };
 }

@@ -1,15 +1,25 @@
 import { type Bag, type BagClubFields, MAX_BAG_CLUBS, type NewBagClub } from '@marram/core';
-import { insertBagClub, listBagClubs, markBagClubDeleted, updateBagClub, updateBagOrder } from '../../db/bag';
+import {
+  deleteBagClub,
+  insertBagClub,
+  listBagClubs,
+  updateBagClub,
+  updateBagOrder,
+} from '../../db/bag';
 import type { Database, Queryable } from '../../db/database';
-import { findUserForUpdate } from '../../db/users';
+import { hasTombstone, insertTombstone } from '../../db/tombstones';
+import { runWithUserLock } from '../../db/userLock';
 import { ConflictError, NotFoundError } from '../../errors';
 
 const CLUB_NOT_FOUND_MESSAGE = 'That club is no longer in your bag.';
 
 /** Runs one user's bag changes in sequence, and resolves to the bag after `applyChange`. */
-function changeBag(db: Database, userId: string, applyChange: (transaction: Queryable) => Promise<void>): Promise<Bag> {
-  return db.runTransaction(async (transaction) => {
-    await findUserForUpdate(transaction, userId);
+function changeBag(
+  db: Database,
+  userId: string,
+  applyChange: (transaction: Queryable) => Promise<void>,
+): Promise<Bag> {
+  return runWithUserLock(db, userId, async (transaction) => {
     await applyChange(transaction);
     const clubs = await listBagClubs(transaction, userId);
     if (clubs.length > MAX_BAG_CLUBS) {
@@ -20,10 +30,18 @@ function changeBag(db: Database, userId: string, applyChange: (transaction: Quer
 }
 
 export function addBagClub(db: Database, userId: string, club: NewBagClub) {
-  return changeBag(db, userId, (transaction) => insertBagClub(transaction, userId, club));
+  return changeBag(db, userId, async (transaction) => {
+    const wasDeleted = await hasTombstone(transaction, userId, club.id);
+    if (!wasDeleted) await insertBagClub(transaction, userId, club);
+  });
 }
 
-export function editBagClub(db: Database, userId: string, clubId: string, changes: Partial<BagClubFields>) {
+export function editBagClub(
+  db: Database,
+  userId: string,
+  clubId: string,
+  changes: Partial<BagClubFields>,
+) {
   return changeBag(db, userId, async (transaction) => {
     const wasFound = await updateBagClub(transaction, userId, clubId, changes);
     if (!wasFound) throw new NotFoundError(CLUB_NOT_FOUND_MESSAGE);
@@ -32,8 +50,9 @@ export function editBagClub(db: Database, userId: string, clubId: string, change
 
 export function removeBagClub(db: Database, userId: string, clubId: string) {
   return changeBag(db, userId, async (transaction) => {
-    const wasFound = await markBagClubDeleted(transaction, userId, clubId);
+    const wasFound = await deleteBagClub(transaction, userId, clubId);
     if (!wasFound) throw new NotFoundError(CLUB_NOT_FOUND_MESSAGE);
+    await insertTombstone(transaction, userId, clubId);
   });
 }
 

@@ -31,7 +31,9 @@ export async function signInWithCode(
     );
   }
 
-  const passwordHash = newPassword ? await hashSecret(workers, newPassword, PASSWORD_HASH_COST) : null;
+  const passwordHash = newPassword
+    ? await hashSecret(workers, newPassword, PASSWORD_HASH_COST)
+    : null;
   const user = await upsertEmailUser(db, email, passwordHash);
   if (newPassword) await sessions.endUserSessions(user.id);
   return { token: await createSession(db, user.id), user };

@@ -45,21 +45,33 @@ async function verifyIdToken(context: AppContext, idToken: string): Promise<JWTP
   }
 }
 
-export async function signInWithGoogle(context: AppContext, idToken: string): Promise<SignInResponse> {
+export async function signInWithGoogle(
+  context: AppContext,
+  idToken: string,
+): Promise<SignInResponse> {
   const { db, settings } = context;
   if (settings.GOOGLE_CLIENT_IDS.length === 0) {
-    throw new UnauthenticatedError('Google sign-in isn’t available. Use your e-mail instead.', 'google_disabled');
+    throw new UnauthenticatedError(
+      'Google sign-in isn’t available. Use your e-mail instead.',
+      'google_disabled',
+    );
   }
   const { data: claims } = claimsSchema.safeParse(await verifyIdToken(context, idToken));
   if (!claims) {
-    throw new UnauthenticatedError('Google couldn’t confirm that sign-in. Try again.', 'invalid_id_token');
+    throw new UnauthenticatedError(
+      'Google couldn’t confirm that sign-in. Try again.',
+      'invalid_id_token',
+    );
   }
 
   const verifiedEmail = claims.email_verified ? claims.email : null;
   const user =
-    (await findGoogleUser(db, claims.sub)) ?? (await upsertGoogleUser(db, claims.sub, verifiedEmail));
+    (await findGoogleUser(db, claims.sub)) ??
+    (await upsertGoogleUser(db, claims.sub, verifiedEmail));
   if (!user) {
-    throw new ConflictError('This address is linked to another Google account. Sign in by e-mail instead.');
+    throw new ConflictError(
+      'This address is linked to another Google account. Sign in by e-mail instead.',
+    );
   }
   return { token: await createSession(db, user.id), user };
 }

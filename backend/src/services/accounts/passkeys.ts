@@ -68,7 +68,11 @@ export async function createRegistrationOptions(context: AppContext, userId: str
   return options;
 }
 
-async function verifyRegistration(context: AppContext, userId: string, registration: PasskeyRegistration) {
+async function verifyRegistration(
+  context: AppContext,
+  userId: string,
+  registration: PasskeyRegistration,
+) {
   const attestation = isoBase64URL.toBuffer(registration.response.attestationObject);
   const format = decodeAttestationObject(attestation).get('fmt');
   if (!ACCEPTED_ATTESTATION_FORMATS.includes(format)) {
@@ -107,11 +111,17 @@ export async function createSignInOptions(context: AppContext) {
   return options;
 }
 
-export async function signInWithPasskey(context: AppContext, assertion: PasskeyAssertion): Promise<SignInResponse> {
+export async function signInWithPasskey(
+  context: AppContext,
+  assertion: PasskeyAssertion,
+): Promise<SignInResponse> {
   const { db } = context;
   const credential = await findCredential(db, assertion.id);
   if (!credential) {
-    throw new UnauthenticatedError('That passkey no longer works here. Sign in another way.', 'unknown_passkey');
+    throw new UnauthenticatedError(
+      'That passkey no longer works here. Sign in another way.',
+      'unknown_passkey',
+    );
   }
 
   const verification = await verifyAuthenticationResponse({
@@ -120,7 +130,10 @@ export async function signInWithPasskey(context: AppContext, assertion: PasskeyA
     ...createExpectations(context, null),
   }).catch((error: unknown) => logFailedVerification(context, error));
   if (!verification?.verified) {
-    throw new UnauthenticatedError('That passkey couldn’t be confirmed. Try again.', 'invalid_passkey');
+    throw new UnauthenticatedError(
+      'That passkey couldn’t be confirmed. Try again.',
+      'invalid_passkey',
+    );
   }
 
   await recordPasskeyUse(db, credential.id, verification.authenticationInfo.newCounter);

@@ -1,7 +1,8 @@
 import type { ProfileUpdate, User } from '@marram/core';
 import type { AppContext } from '../../context';
 import type { Queryable } from '../../db/database';
-import { deleteUser, findUser, findUserForUpdate, isDuplicateHandleError, updateUserProfile } from '../../db/users';
+import { runWithUserLock } from '../../db/userLock';
+import { deleteUser, findUser, isDuplicateHandleError, updateUserProfile } from '../../db/users';
 import { ConflictError, UnauthenticatedError } from '../../errors';
 import { assertOwnMediaUrl, deleteOwnerlessMedia } from '../media';
 
@@ -11,12 +12,16 @@ export async function getUser(db: Queryable, userId: string): Promise<User> {
   return user;
 }
 
-export async function updateProfile(context: AppContext, userId: string, changes: ProfileUpdate): Promise<User> {
-  if (typeof changes.photoUrl === 'string') await assertOwnMediaUrl(context, userId, changes.photoUrl);
+export async function updateProfile(
+  context: AppContext,
+  userId: string,
+  changes: ProfileUpdate,
+): Promise<User> {
+  if (typeof changes.photoUrl === 'string')
+    await assertOwnMediaUrl(context, userId, changes.photoUrl);
   try {
-    return await context.db.runTransaction(async (transaction) => {
-      const user = await findUserForUpdate(transaction, userId);
-      if (!user) throw new UnauthenticatedError();
+    return await runWithUserLock(context.db, userId, async (transaction) => {
+      const user = await getUser(transaction, userId);
       // The previous name does not describe a new position.
       const homeName = changes.homeLat === undefined ? user.homeName : null;
       return updateUserProfile(transaction, userId, { ...user, homeName, ...changes });

@@ -38,19 +38,29 @@ export async function sendSignInCode(context: AppContext, email: string, ip: str
   await replaceSignInCode(db, {
     email,
     codeHash: await hashSecret(workers, code, CODE_HASH_COST),
-    expiresAt: moment(context.getCurrentTime()).add(SIGN_IN_CODE_LIFETIME_MINUTES, 'minutes').toDate(),
+    expiresAt: moment(context.getCurrentTime())
+      .add(SIGN_IN_CODE_LIFETIME_MINUTES, 'minutes')
+      .toDate(),
   });
 
   try {
     await mailer.sendMail(createCodeMail(email, code));
   } catch (error) {
     logger.warn({ err: error }, 'The SMTP server did not accept a sign-in mail');
-    throw new ApiError(503, 'mail_failed', 'We couldn’t send the code. Check the address and try again.');
+    throw new ApiError(
+      503,
+      'mail_failed',
+      'We couldn’t send the code. Check the address and try again.',
+    );
   }
 }
 
 /** Resolves to true at most once for each mailed code. */
-export async function redeemSignInCode(context: AppContext, email: string, code: string): Promise<boolean> {
+export async function redeemSignInCode(
+  context: AppContext,
+  email: string,
+  code: string,
+): Promise<boolean> {
   const { db, workers } = context;
   const storedCode = await recordCodeAttempt(db, email, context.getCurrentTime());
   if (!storedCode || storedCode.attemptCount > MAX_ATTEMPTS_PER_CODE) return false;
