@@ -28,7 +28,8 @@ export function createFrameReader(feeds: LiveFeed[], registry: ChannelRegistry, 
   async function subscribe(connection: Connection, channel: string): Promise<void> {
     const feed = feeds.find(({ prefix }) => channel.startsWith(`${prefix}:`));
     if (!feed) throw new NotFoundError('There is no such channel.');
-    if (connection.channels.size >= MAX_SUBSCRIPTIONS_PER_SOCKET) {
+    const isNewChannel = !connection.channels.has(channel);
+    if (isNewChannel && connection.channels.size >= MAX_SUBSCRIPTIONS_PER_SOCKET) {
       throw new InvalidInputError(
         `A socket holds at most ${MAX_SUBSCRIPTIONS_PER_SOCKET} channels.`,
       );
@@ -50,6 +51,8 @@ export function createFrameReader(feeds: LiveFeed[], registry: ChannelRegistry, 
       else registry.removeSubscription(channel, connection);
     } catch (error) {
       if (error instanceof ApiError) {
+        // A client subscribes again after "resync". A refusal then ends the earlier subscription.
+        if (channel !== undefined) registry.removeSubscription(channel, connection);
         connection.sendEvent({ type: 'error', channel, code: error.code, message: error.message });
       } else {
         // Closing makes the client reconnect with backoff and subscribe again.
@@ -59,13 +62,19 @@ export function createFrameReader(feeds: LiveFeed[], registry: ChannelRegistry, 
     }
   }
 
+  function countFrame({ session, socket }: Connection): void {
+    frameLimiter
+      .consume(session.userId)
+      .catch(() => socket.close(POLICY_VIOLATION_CLOSE_CODE, 'Too many frames'));
+  }
+
   return function readFrames(connection: Connection): void {
     // Frames run in sequence, so an unsubscribe cannot overtake the subscribe before it.
     let previousFrame = Promise.resolve();
+    connection.socket.on('ping', () => countFrame(connection));
+    connection.socket.on('pong', () => countFrame(connection));
     connection.socket.on('message', (data: Buffer) => {
-      frameLimiter.consume(connection.session.userId).catch(() => {
-        connection.socket.close(POLICY_VIOLATION_CLOSE_CODE, 'Too many frames');
-      });
+      countFrame(connection);
       previousFrame = previousFrame.then(() => handleFrame(connection, data.toString()));
     });
   };

@@ -5,8 +5,17 @@ export interface ChannelPublisher {
   /** The channels that start with "<prefix>:" and have a subscriber on this server. */
   getChannels(prefix: string): string[];
   getSubscribedUserIds(channel: string): string[];
-  /** Sends one frame to this server's subscribers of `channel`. Each event gains `channel`. */
-  publish<Event extends { type: string }>(channel: string, events: readonly Event[]): void;
+  /** The channels to which `userId` is subscribed on this server. */
+  getUserChannels(userId: string): string[];
+  /**
+   * Sends one frame to this server's subscribers of `channel`, or only to those of them who are in
+   * `recipientIds`. Each event gains `channel`.
+   */
+  publish<Event extends { type: string }>(
+    channel: string,
+    events: readonly Event[],
+    recipientIds?: readonly string[],
+  ): void;
   /** Ends one user's subscriptions to `channel` on this server. */
   revokeSubscription(channel: string, userId: string): void;
 }

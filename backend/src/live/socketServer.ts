@@ -10,7 +10,7 @@ import { Connection } from './connection';
 import type { LiveFeedFactory } from './feed';
 
 const MAX_FRAME_BYTES = 4096;
-const MAX_SOCKETS_PER_SESSION = 20;
+const MAX_SOCKETS_PER_USER = 20;
 const HEARTBEAT_INTERVAL_MS = 30_000;
 
 function rejectUpgrade(stream: Duplex, status: number): void {
@@ -29,11 +29,6 @@ export function attachSocketServer(
   const registry = new ChannelRegistry();
   const feeds = feedFactories.map((createFeed) => createFeed(context, registry));
   const readFrames = createFrameReader(feeds, registry, logger);
-  const connectionsBySession = new Map<string, Set<Connection>>();
-
-  function getConnections(): Connection[] {
-    return [...connectionsBySession.values()].flatMap((connections) => [...connections]);
-  }
 
   /** Covers a session that ended when no notification could reach this connection. */
   async function revalidateSession(connection: Connection): Promise<void> {
@@ -46,14 +41,8 @@ export function attachSocketServer(
   }
 
   function addConnection(connection: Connection): void {
-    const { sessionId } = connection.session;
-    const sessionConnections = connectionsBySession.get(sessionId) ?? new Set();
-    connectionsBySession.set(sessionId, sessionConnections.add(connection));
-    connection.socket.on('close', () => {
-      connection.channels.forEach((channel) => registry.removeSubscription(channel, connection));
-      sessionConnections.delete(connection);
-      if (sessionConnections.size === 0) connectionsBySession.delete(sessionId);
-    });
+    registry.addConnection(connection);
+    connection.socket.on('close', () => registry.removeConnection(connection));
     readFrames(connection);
     void revalidateSession(connection);
   }
@@ -65,8 +54,8 @@ export function attachSocketServer(
     const token = url.searchParams.get('token') ?? '';
     const session = await sessions.findSession(token);
     if (!session) return rejectUpgrade(stream, 401);
-    const socketCount = connectionsBySession.get(session.sessionId)?.size ?? 0;
-    if (socketCount >= MAX_SOCKETS_PER_SESSION) return rejectUpgrade(stream, 429);
+    const socketCount = registry.getUserConnections(session.userId).length;
+    if (socketCount >= MAX_SOCKETS_PER_USER) return rejectUpgrade(stream, 429);
 
     socketServer.handleUpgrade(request, stream, head, (socket) => {
       addConnection(new Connection(socket, session, token));
@@ -82,26 +71,26 @@ export function attachSocketServer(
   });
 
   changes.subscribe(sessionEndedTopic, ({ sessionId }) => {
-    for (const connection of connectionsBySession.get(sessionId) ?? []) {
-      connection.socket.close(SESSION_ENDED_CLOSE_CODE);
+    for (const { session, socket } of registry.getConnections()) {
+      if (session.sessionId === sessionId) socket.close(SESSION_ENDED_CLOSE_CODE);
     }
   });
 
   changes.on('connected', () => {
-    for (const connection of getConnections()) {
+    for (const connection of registry.getConnections()) {
       void revalidateSession(connection).then(() => connection.sendEvent({ type: 'resync' }));
     }
   });
 
   const heartbeatTimer = setInterval(() => {
-    getConnections().forEach((connection) => connection.sendHeartbeat());
+    registry.getConnections().forEach((connection) => connection.sendHeartbeat());
   }, HEARTBEAT_INTERVAL_MS);
 
   return {
     close() {
       clearInterval(heartbeatTimer);
       socketServer.close();
-      getConnections().forEach((connection) => connection.socket.terminate());
+      registry.getConnections().forEach((connection) => connection.socket.terminate());
     },
   };
 }

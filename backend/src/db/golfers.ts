@@ -1,0 +1,50 @@
+import type { PublicProfile } from '@marram/core';
+import sql from 'sql-template-tag';
+import type { Queryable } from './database';
+
+const SEARCH_RESULT_LIMIT = 20;
+
+/** Users who have completed their profile and have no block with `viewerId`, either way. */
+function isVisibleTo(viewerId: string) {
+  return sql`
+    users.id <> ${viewerId} AND users.display_name <> ''
+    AND users.id NOT IN (SELECT peer_id FROM blocked_pairs WHERE user_id = ${viewerId})`;
+}
+
+export async function isGolferVisible(db: Queryable, viewerId: string, golferId: string) {
+  const rowCount = await db.execute(
+    sql`SELECT FROM users WHERE id = ${golferId} AND ${isVisibleTo(viewerId)}`,
+  );
+  return rowCount > 0;
+}
+
+/** Matches `query` against the start of the handle, or of any word of the display name. */
+export function searchGolfers(db: Queryable, viewerId: string, query: string) {
+  const pattern = `% ${query.replace(/[\\%_]/g, '\\$&').replace(/\s+/g, ' ')}%`;
+  return db.queryRows<PublicProfile>(sql`
+    SELECT id, display_name, handle, photo_url FROM users
+    WHERE fold_golfer_name(' ' || display_name || ' ' || handle || ' @' || handle)
+        LIKE fold_golfer_name(${pattern})
+      AND ${isVisibleTo(viewerId)}
+    ORDER BY handle = ltrim(lower(${query}), '@') DESC, length(display_name), display_name, handle
+    LIMIT ${SEARCH_RESULT_LIMIT}`);
+}
+
+export function listBlockedGolfers(db: Queryable, blockerId: string) {
+  return db.queryRows<PublicProfile>(sql`
+    SELECT id, display_name, handle, photo_url
+    FROM blocks JOIN users ON id = blocked_id
+    WHERE blocker_id = ${blockerId} ORDER BY display_name`);
+}
+
+export async function insertBlock(db: Queryable, blockerId: string, blockedId: string) {
+  await db.execute(sql`
+    INSERT INTO blocks (blocker_id, blocked_id) VALUES (${blockerId}, ${blockedId})
+    ON CONFLICT DO NOTHING`);
+}
+
+export async function deleteBlock(db: Queryable, blockerId: string, blockedId: string) {
+  await db.execute(
+    sql`DELETE FROM blocks WHERE blocker_id = ${blockerId} AND blocked_id = ${blockedId}`,
+  );
+}
