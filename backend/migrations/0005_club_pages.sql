@@ -19,9 +19,6 @@ CREATE INDEX ON reviews (club_id, created_at, id);
 CREATE INDEX ON reviews (club_id, stars, created_at, id);
 CREATE INDEX ON reviews (club_id, (-stars), created_at, id);
 
--- Each id that POST /reviews has accepted. It outlives the review, so a replay cannot revive one.
-CREATE TABLE used_review_ids (id uuid PRIMARY KEY);
-
 CREATE FUNCTION count_ratings(star_counts integer[]) RETURNS integer
 LANGUAGE sql IMMUTABLE PARALLEL SAFE
 RETURN star_counts[1] + star_counts[2] + star_counts[3] + star_counts[4] + star_counts[5];

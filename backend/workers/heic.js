@@ -39,14 +39,17 @@ function throwOnError() {
 function readTiling(handle) {
   libheif._heif_image_handle_get_image_tiling(errorPointer, handle, APPLY_ROTATION, resultPointer);
   throwOnError();
-  return {
-    columnCount: readField(resultPointer, 1),
-    rowCount: readField(resultPointer, 2),
-    tileWidth: readField(resultPointer, 3),
-    tileHeight: readField(resultPointer, 4),
-    topOffset: readField(resultPointer, 7),
-    leftOffset: readField(resultPointer, 8),
-  };
+  const columnCount = readField(resultPointer, 1);
+  const rowCount = readField(resultPointer, 2);
+  const tileWidth = readField(resultPointer, 3);
+  const tileHeight = readField(resultPointer, 4);
+  // Rotation can move the grid's overhang to the top or left. libheif's top_offset and left_offset
+  // are then nonzero, but they measure the visible part of the edge tile and not the overhang.
+  const overhangY = rowCount * tileHeight - libheif._heif_image_handle_get_height(handle);
+  const overhangX = columnCount * tileWidth - libheif._heif_image_handle_get_width(handle);
+  const topOffset = readField(resultPointer, 7) > 0 ? overhangY : 0;
+  const leftOffset = readField(resultPointer, 8) > 0 ? overhangX : 0;
+  return { columnCount, rowCount, tileWidth, tileHeight, topOffset, leftOffset };
 }
 
 /**

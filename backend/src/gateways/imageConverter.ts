@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { fileTypeFromFile } from 'file-type';
 import createLimiter from 'p-limit';
-import sharp, { type Sharp } from 'sharp';
+import sharp, { type Matrix3x3, type Sharp } from 'sharp';
 import { ApiError, InvalidInputError } from '../errors';
 import type { WorkerPool } from './workerPool';
 
@@ -15,6 +15,13 @@ const PIXELS_PER_MEGAPIXEL = 2 ** 20;
 const MAX_MEGAPIXELS = 64;
 // A progressive JPEG, an interlaced PNG and an untiled HEIC are held in memory whole.
 const MAX_BUFFERED_MEGAPIXELS = 16;
+
+// libheif ignores colour profiles, and an iPhone's Display P3 values look pale when read as sRGB.
+const DISPLAY_P3_TO_SRGB: Matrix3x3 = [
+  [1.2249, -0.2249, 0],
+  [-0.0421, 1.0421, 0],
+  [-0.0196, -0.0786, 1.0982],
+];
 
 // Each upload is read once, so libvips' operation cache would only retain memory.
 sharp.cache(false);
@@ -51,6 +58,11 @@ function fitInside(image: Sharp, longSide: number): Sharp {
   return image.resize(longSide, longSide, { fit: 'inside', withoutEnlargement: true });
 }
 
+/** A profile stores its name in ASCII or in UTF-16. */
+function isDisplayP3(iccProfile: Buffer | undefined): boolean {
+  return iccProfile?.toString('latin1').replaceAll('\0', '').includes('Display P3') ?? false;
+}
+
 async function openHeic(path: string, workers: WorkerPool): Promise<Sharp> {
   const image = await workers.runTask<RgbImage | null>('heic.js', 'decodeHeic', {
     bytes: await readFile(path),
@@ -67,11 +79,13 @@ async function openImage(path: string, workers: WorkerPool): Promise<Sharp> {
   if (extension !== 'jpg' && extension !== 'png' && extension !== 'heic') throw createTypeError();
 
   const image = sharp(path, { autoOrient: true, failOn: 'error', limitInputPixels: false });
-  const { width, height, isProgressive } = await image.metadata();
+  const { width, height, isProgressive, icc } = await image.metadata();
   const megapixels = isProgressive ? MAX_BUFFERED_MEGAPIXELS : MAX_MEGAPIXELS;
   if (width * height > megapixels * PIXELS_PER_MEGAPIXEL) throw createPixelLimitError(megapixels);
 
-  return extension === 'heic' ? openHeic(path, workers) : image;
+  if (extension !== 'heic') return image;
+  const heic = await openHeic(path, workers);
+  return isDisplayP3(icc) ? heic.recomb(DISPLAY_P3_TO_SRGB) : heic;
 }
 
 /** Raw pixels carry no metadata, so nothing made from the result can reveal a location. */

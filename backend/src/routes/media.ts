@@ -1,4 +1,10 @@
-import { idParamsSchema, mediaSchema } from '@marram/core';
+import {
+  addClubPhotoSchema,
+  golferPhotoPageSchema,
+  idParamsSchema,
+  mediaSchema,
+  photoListQuerySchema,
+} from '@marram/core';
 import { z } from 'zod';
 import { findVisibleMedia } from '../db/media';
 import { NotFoundError } from '../errors';
@@ -6,6 +12,7 @@ import { IMAGE_SIZES } from '../gateways/imageConverter';
 import { getMediaDirectory } from '../gateways/mediaFiles';
 import { photoBodyParser } from '../middleware/photoBodyParser';
 import { CustomResponse, defineRoute } from '../middleware/route';
+import { addClubPhoto, getGolferPhotoPage, removeClubPhoto } from '../services/clubPhotos';
 import { storeUpload } from '../services/media';
 
 // A file never changes. The limit of a day is how long a cache can keep a removed photo.
@@ -38,5 +45,30 @@ export const mediaRoutes = [
         response.sendFile(params.fileName, { root, headers: CACHE_HEADERS }),
       );
     },
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/clubs/:id/photos',
+    summary: "List golfers' photos of a club, newest first",
+    params: idParamsSchema,
+    query: photoListQuerySchema,
+    response: golferPhotoPageSchema,
+    handle: ({ params, query }, context) => getGolferPhotoPage(context, params.id, query),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/clubs/:id/photos',
+    summary: "Add one of the caller's uploads to a club",
+    params: idParamsSchema,
+    body: addClubPhotoSchema,
+    handle: ({ userId, params, body }, context) =>
+      addClubPhoto(context, userId, params.id, body.mediaId),
+  }),
+  defineRoute({
+    method: 'delete',
+    path: '/photos/:id',
+    summary: "Remove one of the caller's club photos, and delete its files",
+    params: idParamsSchema,
+    handle: ({ userId, params }, context) => removeClubPhoto(context, userId, params.id),
   }),
 ];

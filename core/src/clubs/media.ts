@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { idSchema, timestampSchema } from '../common';
+import { createCursorParameter, cursorTimeSchema, formatCursor } from './cursors';
 
 export const MAX_PHOTO_MEGABYTES = 10;
 export const MAX_PHOTO_BYTES = MAX_PHOTO_MEGABYTES * 1024 * 1024;
@@ -29,5 +30,16 @@ export const golferPhotoPageSchema = z.object({
   next: z.string().nullable(),
 });
 export type GolferPhotoPage = z.infer<typeof golferPhotoPageSchema>;
+
+export const photoListQuerySchema = z.object({
+  cursor: createCursorParameter(z.tuple([cursorTimeSchema, idSchema]))
+    .transform(([createdAt, id]) => ({ createdAt, id }))
+    .optional(),
+});
+export type PhotoListQuery = z.infer<typeof photoListQuerySchema>;
+
+export function formatPhotoCursor({ createdAt, id }: GolferPhoto): string {
+  return formatCursor([Date.parse(createdAt), id]);
+}
 
 export const addClubPhotoSchema = z.object({ mediaId: idSchema });

@@ -1,7 +1,14 @@
 import { z } from 'zod';
 import { publicProfileSchema } from '../accounts';
 import type { StarRating } from '../catalogue';
-import { createNumberParameter, createTextSchema, idSchema, timestampSchema } from '../common';
+import {
+  booleanParameter,
+  createNumberParameter,
+  createTextSchema,
+  idSchema,
+  timestampSchema,
+} from '../common';
+import { createCursorParameter, cursorTimeSchema, formatCursor } from './cursors';
 
 export const REVIEW_LENGTH = { min: 20, max: 2000 };
 export const STAR_VALUES = [1, 2, 3, 4, 5];
@@ -51,11 +58,20 @@ export type ListedReview = z.infer<typeof listedReviewSchema>;
 export const reviewSortSchema = z.enum(['newest', 'highest', 'lowest']);
 export type ReviewSort = z.infer<typeof reviewSortSchema>;
 
+const reviewCursorParameter = createCursorParameter(
+  z.tuple([booleanParameter, createNumberParameter(starsSchema), cursorTimeSchema, idSchema]),
+).transform(([isFriend, stars, createdAt, id]) => ({ isFriend, stars, createdAt, id }));
+
+export function formatReviewCursor({ isFriend, stars, createdAt, id }: ListedReview): string {
+  return formatCursor([isFriend, stars, Date.parse(createdAt), id]);
+}
+
 export const reviewListQuerySchema = z.object({
   targetId: idSchema.optional().describe("The club's id or one of its courses' ids"),
   stars: createNumberParameter(starsSchema).optional(),
   sort: reviewSortSchema.default('newest'),
   limit: createNumberParameter(z.int().min(1).max(50)).default(20),
+  cursor: reviewCursorParameter.optional(),
 });
 export type ReviewListQuery = z.infer<typeof reviewListQuerySchema>;
 
