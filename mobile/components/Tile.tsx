@@ -5,6 +5,8 @@ import { Touchable } from './Touchable';
 
 interface TileProps {
   figure: string;
+  /** Small text after the figure, such as "pm". */
+  suffix?: string;
   caption: string;
   /** Defaults to the figure followed by the caption. */
   label?: string;
@@ -17,6 +19,7 @@ interface TileProps {
 /** A serif figure over a caption: a tee time, a length, a distance. */
 export function Tile({
   figure,
+  suffix,
   caption,
   label = `${figure} ${caption}`,
   figureVariant = 'figure',
@@ -29,6 +32,7 @@ export function Tile({
     <>
       <Text variant={figureVariant} color={isAccented ? 'accent' : 'text'} align="center">
         {figure}
+        {Boolean(suffix) && <Text variant="caption">{` ${suffix}`}</Text>}
       </Text>
       <Text variant="caption" color="secondary" align="center" style={styles.caption}>
         {caption}

@@ -52,6 +52,7 @@ export function listCourseSheets(
       END AS rating,
       ${selectClubNotices(sql`club.id`, sql`${date}`, sql`${date}`)} AS notices,
       ${date}::date AS date, coalesce(sheet.status, 'not_released') AS status,
+      (sheet.status = 'open' AND sheet.start_minutes = '{}') IS TRUE AS is_sold_out,
       sheet.checked_at, coalesce(sheet.version, 0) AS version,
       -- width_bucket counts the elements of a sorted array that are at most the given value.
       coalesce(array_to_json(sheet.slots[

@@ -34,7 +34,11 @@ function createFrame(sheet: StoredSheet, change: SheetChange): TeeSheetEvent[] {
       : { type: 'slot_remove', ...header, slotId };
   });
   const baseVersion = version - changes.length;
-  return [...slotEvents, { type: 'sheet_checked', ...header, baseVersion, status, checkedAt }];
+  const isSoldOut = status === 'open' && sheet.slots.length === 0;
+  return [
+    ...slotEvents,
+    { type: 'sheet_checked', ...header, baseVersion, status, isSoldOut, checkedAt },
+  ];
 }
 
 const createTeeSheetFeed: LiveFeedFactory = ({ changes, db }, publisher) => {

@@ -38,6 +38,7 @@ export const teeSheetEventSchema = z.discriminatedUnion('type', [
     type: z.literal('sheet_checked'),
     baseVersion: z.int(),
     status: teeSheetStatusSchema,
+    isSoldOut: z.boolean(),
     checkedAt: timestampSchema,
   }),
 ]);
@@ -50,7 +51,7 @@ export function applyTeeSheetFrame<Sheet extends TeeSheet>(
 ): Sheet | null {
   const summary = frame.find((event) => event.type === 'sheet_checked');
   if (!summary || summary.baseVersion > sheet.version) return null;
-  const { version, status, checkedAt } = summary;
+  const { version, status, isSoldOut, checkedAt } = summary;
   if (version < sheet.version) return sheet;
   // GET /teetimes withheld the slots of an expired sheet, and a frame has only the changed ones.
   if (sheet.checkedAt && getSheetFreshness(sheet.checkedAt, Date.parse(checkedAt)) === 'expired') {
@@ -66,5 +67,5 @@ export function applyTeeSheetFrame<Sheet extends TeeSheet>(
     if (event.type === 'slot_remove') slotsById.delete(event.slotId);
   }
   const slots = [...slotsById.values()].sort(compareSlots);
-  return { ...sheet, version, status, checkedAt, slots };
+  return { ...sheet, version, status, isSoldOut, checkedAt, slots };
 }

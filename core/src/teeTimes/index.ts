@@ -4,4 +4,5 @@ export * from './events';
 export * from './feedSchemas';
 export * from './localTime';
 export * from './matching';
+export * from './results';
 export * from './schemas';

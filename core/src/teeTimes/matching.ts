@@ -4,7 +4,12 @@ const DAY_MS = 86_400_000;
 export const SHEET_CONFIRMED_MS = DAY_MS;
 export const SHEET_EXPIRY_MS = 7 * DAY_MS;
 
-const UNKNOWN_RATE: TeeTimeRate = { holes: null, priceCents: null, cart: null, cartCents: null };
+export const UNKNOWN_RATE: TeeTimeRate = {
+  holes: null,
+  priceCents: null,
+  cart: null,
+  cartCents: null,
+};
 
 /** An omitted field matches everything. */
 export interface TeeTimeFilter {
@@ -75,6 +80,15 @@ export function getMatchingSlots(
     if (lowestRate) matches.push({ ...slot, priceCents: lowestRate.priceCents });
   }
   return matches;
+}
+
+/** Undefined when the slot is gone, has started or is on an expired sheet. */
+export function findOpenSlot(
+  sheet: TeeSheet,
+  slotId: string,
+  nowMs: number,
+): TeeTimeSlot | undefined {
+  return getMatchingSlots(sheet, {}, nowMs).find((slot) => slot.id === slotId);
 }
 
 /** By start time, then starting hole, then id. */

@@ -72,6 +72,7 @@ export const teeSheetSchema = z.object({
   courseId: idSchema,
   date: dateSchema,
   status: teeSheetStatusSchema,
+  isSoldOut: z.boolean().describe('The day is open and the club lists no open slot on it'),
   checkedAt: timestampSchema.nullable(),
   version: z.int(),
   slots: z.array(teeTimeSlotSchema),

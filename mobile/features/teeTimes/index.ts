@@ -1,3 +1,15 @@
 import type { SliceRegistration } from '../../lib/store';
+import { teeTimeSearchSchema, teeTimesSlice } from './teeTimesSlice';
 
-export const teeTimeSlices: SliceRegistration[] = [];
+export { ClubTeeTimes } from './club/ClubTeeTimes';
+export { DayAndPartyPicker } from './day/DayAndPartyPicker';
+export { useChosenTeeTimeDate, useTeeTimeDay } from './day/useTeeTimeDay';
+export { formatPrice } from './format';
+export { NoticeList } from './NoticeList';
+export { SlotTiles } from './slot/SlotTiles';
+export { TeeTimeCard } from './slot/TeeTimeCard';
+export { TeeTimesScreen } from './tab/TeeTimesScreen';
+
+export const teeTimeSlices: SliceRegistration[] = [
+  { slice: teeTimesSlice, persistedSchema: teeTimeSearchSchema },
+];

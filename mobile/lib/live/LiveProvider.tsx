@@ -48,6 +48,13 @@ export function useConnectionState(): ConnectionState {
   return use(ConnectionStateContext);
 }
 
+/** For a subscriber whose channels depend on what it loads. Others use useLiveChannels. */
+export function useLiveClient(): LiveClient {
+  const client = use(LiveClientContext);
+  if (!client) throw new Error('useLiveClient requires a LiveProvider');
+  return client;
+}
+
 /** Subscribes while the component is mounted. Neither argument needs to be memoized. */
 export function useLiveChannels(channels: readonly string[], listener: ChannelListener): void {
   const client = use(LiveClientContext);
@@ -58,6 +65,7 @@ export function useLiveChannels(channels: readonly string[], listener: ChannelLi
     if (channelList === '') return;
     return client?.subscribe(channelList.split(','), {
       onReady: () => getListener().onReady?.(),
+      onInterrupted: () => getListener().onInterrupted?.(),
       onEvents: (events, channel) => getListener().onEvents?.(events, channel),
       onRefused: (channel) => getListener().onRefused?.(channel),
     });

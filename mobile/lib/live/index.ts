@@ -1,3 +1,3 @@
-export type { ChannelListener } from './liveClient';
-export { LiveProvider, useConnectionState, useLiveChannels } from './LiveProvider';
+export type { ChannelListener, LiveClient } from './liveClient';
+export { LiveProvider, useConnectionState, useLiveChannels, useLiveClient } from './LiveProvider';
 export type { ConnectionState } from './socketConnection';

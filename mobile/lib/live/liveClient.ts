@@ -8,6 +8,8 @@ export interface ChannelListener {
    * each reconnect and each "resync".
    */
   onReady?: () => void;
+  /** Events can be missed from now until the next onReady. */
+  onInterrupted?: () => void;
   /** The events of one frame. */
   onEvents?: (events: ServerEvent[], channel: string) => void;
   /** The server refused or revoked the subscription. */
@@ -25,6 +27,8 @@ export class LiveClient {
   readonly connection: SocketConnection;
   private readonly subscriptionsByChannel = new Map<string, Set<Subscription>>();
   private readonly acknowledgedChannels = new Set<string>();
+  /** The subscribe frames that the server has not answered, by channel. */
+  private readonly pendingReplyCounts = new Map<string, number>();
 
   constructor(onStateChange: (state: ConnectionState) => void, onSessionEnd: () => void) {
     this.connection = new SocketConnection({
@@ -42,9 +46,7 @@ export class LiveClient {
     for (const channel of channels) {
       const subscriptions = this.subscriptionsByChannel.get(channel) ?? new Set();
       this.subscriptionsByChannel.set(channel, subscriptions.add(subscription));
-      if (!this.acknowledgedChannels.has(channel)) {
-        this.connection.sendFrame({ type: 'subscribe', channel });
-      }
+      if (!this.acknowledgedChannels.has(channel)) this.requestChannel(channel);
     }
     this.notifyIfReady(subscription);
     return () => this.unsubscribe(subscription);
@@ -63,10 +65,36 @@ export class LiveClient {
 
   private resubscribe(): void {
     this.acknowledgedChannels.clear();
+    if (this.connection.state !== 'open') this.pendingReplyCounts.clear();
     for (const [channel, subscriptions] of this.subscriptionsByChannel) {
-      for (const subscription of subscriptions) subscription.isReady = false;
-      this.connection.sendFrame({ type: 'subscribe', channel });
+      for (const subscription of subscriptions) this.notifyInterrupted(subscription);
+      this.requestChannel(channel);
     }
+  }
+
+  private requestChannel(channel: string): void {
+    if (this.connection.state !== 'open') return;
+    this.pendingReplyCounts.set(channel, (this.pendingReplyCounts.get(channel) ?? 0) + 1);
+    this.connection.sendFrame({ type: 'subscribe', channel });
+  }
+
+  /** Only the last reply acknowledges: an unsubscribe frame can follow an earlier request. */
+  private recordReply(channel: string, isAccepted: boolean): void {
+    const remainingCount = (this.pendingReplyCounts.get(channel) ?? 1) - 1;
+    if (remainingCount > 0) this.pendingReplyCounts.set(channel, remainingCount);
+    else this.pendingReplyCounts.delete(channel);
+
+    if (isAccepted && remainingCount === 0 && this.subscriptionsByChannel.has(channel)) {
+      this.acknowledgedChannels.add(channel);
+    } else {
+      this.acknowledgedChannels.delete(channel);
+    }
+  }
+
+  private notifyInterrupted(subscription: Subscription): void {
+    if (!subscription.isReady) return;
+    subscription.isReady = false;
+    subscription.listener.onInterrupted?.();
   }
 
   private notifyIfReady(subscription: Subscription): void {
@@ -81,13 +109,13 @@ export class LiveClient {
     const { type, channel } = events[0] ?? {};
     if (type === 'resync') return this.resubscribe();
     if (channel === undefined) return;
+    if (type === 'subscribed' || type === 'error') this.recordReply(channel, type === 'subscribed');
 
     for (const subscription of [...(this.subscriptionsByChannel.get(channel) ?? [])]) {
       if (type === 'subscribed') {
-        this.acknowledgedChannels.add(channel);
         this.notifyIfReady(subscription);
       } else if (type === 'error') {
-        this.acknowledgedChannels.delete(channel);
+        this.notifyInterrupted(subscription);
         subscription.listener.onRefused?.(channel);
       } else {
         subscription.listener.onEvents?.(events, channel);

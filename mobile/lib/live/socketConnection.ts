@@ -26,6 +26,14 @@ export interface ConnectionListener {
   onSessionEnd(): void;
 }
 
+function parseFrame(text: string): ServerEvent[] | null {
+  try {
+    return serverFrameSchema.parse(JSON.parse(text));
+  } catch {
+    return null;
+  }
+}
+
 export class SocketConnection {
   state: ConnectionState = 'stopped';
   private url = '';
@@ -60,9 +68,12 @@ export class SocketConnection {
       this.setState('open');
     };
     socket.onmessage = ({ data }) => {
+      const events = parseFrame(String(data));
+      // An unreadable frame can hide a change. Reconnecting makes every subscriber reload.
+      if (!events) return this.scheduleReconnect();
       this.failureCount = 0;
       this.schedulePing();
-      this.listener.onFrame(serverFrameSchema.parse(JSON.parse(String(data))));
+      this.listener.onFrame(events);
     };
     socket.onclose = ({ code }) => {
       if (code !== SESSION_ENDED_CLOSE_CODE) return this.scheduleReconnect();

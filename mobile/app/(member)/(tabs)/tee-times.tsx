@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '../../../features/shell/NotFoundScreen';
+export { TeeTimesScreen as default } from '../../../features/teeTimes';
