@@ -7,6 +7,7 @@ import { browserPhotoPicker } from './browser/photoPicker';
 import { browserShareSheet } from './browser/shareSheet';
 import { devGoogleSignIn } from './googleSignIn';
 import { emulateFontScale } from './browser/fontScale';
+import { BrowserMapView } from './browser/map/BrowserMapView';
 import { browserNetworkMonitor } from './browser/networkMonitor';
 import { browserTokenStore } from './browser/tokenStore';
 import { devConfig } from './config';
@@ -19,7 +20,8 @@ startApp({
   crashReporter: { recordError: console.error },
   network: browserNetworkMonitor,
   locator,
-  MapView: null,
+  MapView: BrowserMapView,
+  hasSatelliteImagery: false,
   DatePicker: BrowserDatePicker,
   shareSheet: browserShareSheet,
   photoPicker: browserPhotoPicker,

@@ -1,6 +1,7 @@
 import cors from 'cors';
 import express, { type Express } from 'express';
 import type { DevGoogleIssuer } from './googleIssuer';
+import { createMapRouter } from './map/router';
 
 /** The HTTP side of the stand-ins, which the dev client calls. */
 export function createStandInApp(googleIssuer: DevGoogleIssuer): Express {
@@ -9,5 +10,6 @@ export function createStandInApp(googleIssuer: DevGoogleIssuer): Express {
   app.post('/google/id-token', async (_request, response) => {
     response.json({ idToken: await googleIssuer.signIdToken() });
   });
+  app.use('/map', createMapRouter());
   return app;
 }

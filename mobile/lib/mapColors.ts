@@ -19,4 +19,5 @@ export const turfColors = {
   bunker: '#dccb9c',
   water: '#1f3d4e',
   line: '#ffffff',
+  outline: 'rgba(255, 255, 255, 0.5)',
 } as const;

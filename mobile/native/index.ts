@@ -1,6 +1,7 @@
 import type { Services } from '../lib/services';
 import { DatePicker } from './DatePicker';
 import { locator } from './locator';
+import { NativeMapView } from './map/NativeMapView';
 import { createNetworkMonitor } from './networkMonitor';
 import { photoPicker } from './photoPicker';
 import { secureTokenStore } from './secureTokenStore';
@@ -14,7 +15,8 @@ export function createNativeServices(): Services {
     crashReporter: { recordError: console.error },
     network: createNetworkMonitor(apiUrl),
     locator,
-    MapView: null,
+    MapView: NativeMapView,
+    hasSatelliteImagery: true,
     DatePicker,
     shareSheet,
     photoPicker,

@@ -7,7 +7,8 @@ export const FAKE_MAP_SIZE = { width: 390, height: 600 };
 export function FakeMapView({ ref, label, getInitialCamera, markers, onViewportChange, onPress }) {
   const [camera, setCamera] = useState(() => getInitialCamera(FAKE_MAP_SIZE));
   const reportViewport = useEffectEvent(() => onViewportChange?.({ camera, size: FAKE_MAP_SIZE }));
-  useImperativeHandle(ref, () => ({ moveCamera: (nextCamera) => setCamera(nextCamera) }), []);
+  const moveCamera = (nextCamera) => setCamera(nextCamera);
+  useImperativeHandle(ref, () => ({ moveCamera, stepCamera: moveCamera }));
   useEffect(() => void reportViewport(), [camera]);
 
   return (

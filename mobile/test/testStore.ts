@@ -31,6 +31,7 @@ export function createTestServices(overrides = {}) {
     network: { subscribe: () => () => undefined },
     locator: { getPosition: async () => null },
     MapView: FakeMapView,
+    hasSatelliteImagery: true,
     DatePicker: FakeDatePicker,
     shareSheet: { share: jest.fn(async () => undefined) },
     photoPicker: { pickPhoto: jest.fn(async () => null) },

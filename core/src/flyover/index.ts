@@ -1,1 +1,4 @@
-export {};
+export * from './flight';
+export * from './framing';
+export * from './holeLine';
+export * from './schemas';

@@ -82,7 +82,7 @@ export function PinMap<Pin extends MapPin>({
   const mapRef = useRef<MapViewHandle>(null);
   const pendingMoveRef = useRef<CameraMove>(null);
   const [viewport, setViewport] = useState<MapViewport | null>(null);
-  const { clusters, placedPins } = usePinLayout(pins, viewport, isClustered);
+  const { clusters, placedPins } = usePinLayout(pins, viewport, isClustered, selectedPinId);
   const insets = addPinMargin(padding);
 
   function moveCamera(move: CameraMove): void {

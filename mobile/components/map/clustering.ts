@@ -2,7 +2,7 @@ import { type Bounds, toCoordinates, type Position } from '@marram/core';
 import Supercluster from 'supercluster';
 import type { MapPin, PinCluster } from './types';
 
-const CLUSTER_RADIUS = 46;
+const CLUSTER_RADIUS = 40;
 const MAX_CLUSTER_ZOOM = 11;
 
 export interface PinGroups<Pin> {

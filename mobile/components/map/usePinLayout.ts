@@ -1,4 +1,5 @@
 import { getVisibleBounds } from '@marram/core';
+import { useMemo } from 'react';
 import type { MapViewport } from '../../lib/services';
 import { createPinIndex, groupPins } from './clustering';
 import { separatePins } from './separation';
@@ -12,24 +13,30 @@ function getOverscanBounds({ camera, size }: MapViewport) {
   return getVisibleBounds(camera, { width: width + 2 * OVERSCAN, height: height + 2 * OVERSCAN });
 }
 
-/** A hook of its own, so that the compiler keeps the index across camera moves. */
-function usePinIndex<Pin extends MapPin>(pins: readonly Pin[], isClustered: boolean) {
-  'use memo';
-  return isClustered ? createPinIndex(pins) : null;
-}
-
-/** What to draw for `pins` in `viewport`, which is null until the map is ready. */
+/** What to draw in `viewport`, which is null until the map is ready. A selected pin is never merged. */
 export function usePinLayout<Pin extends MapPin>(
   pins: readonly Pin[],
   viewport: MapViewport | null,
   isClustered: boolean,
+  selectedPinId: string | null | undefined,
 ) {
-  const index = usePinIndex(pins, isClustered);
+  // The compiler would rebuild the index with the layout, on each camera move.
+  const index = useMemo(
+    () => (isClustered ? createPinIndex(pins.filter(({ id }) => id !== selectedPinId)) : null),
+    [isClustered, pins, selectedPinId],
+  );
   if (!viewport) return { clusters: [], placedPins: [] };
 
   const { zoom } = viewport.camera;
-  const { clusters, singlePins } = index
-    ? groupPins(index, getOverscanBounds(viewport), zoom)
-    : { clusters: [], singlePins: pins };
-  return { clusters, placedPins: separatePins(singlePins, zoom) };
+  if (!index) return { clusters: [], placedPins: separatePins(pins, zoom) };
+
+  const { clusters, singlePins } = groupPins(index, getOverscanBounds(viewport), zoom);
+  const shownIds = new Set([selectedPinId, ...singlePins.map(({ id }) => id)]);
+  return {
+    clusters,
+    placedPins: separatePins(
+      pins.filter(({ id }) => shownIds.has(id)),
+      zoom,
+    ),
+  };
 }

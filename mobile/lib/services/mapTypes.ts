@@ -1,4 +1,4 @@
-import type { Coordinates, CourseShape, MapCamera, Point, Size } from '@marram/core';
+import type { Coordinates, CourseGeometry, MapCamera, Point, Size } from '@marram/core';
 import type { ReactNode, Ref } from 'react';
 
 export interface MapMarker {
@@ -22,8 +22,10 @@ export interface MapViewport {
 }
 
 export interface MapViewHandle {
-  /** Replaces any move in progress. A `durationMs` of 0 jumps. */
+  /** Eases to `camera`, replacing any move in progress. A `durationMs` of 0 jumps. */
   moveCamera(camera: MapCamera, durationMs: number): void;
+  /** Shows one frame of a flight that the caller animates. */
+  stepCamera(camera: MapCamera): void;
 }
 
 export interface MapViewProps {
@@ -38,7 +40,8 @@ export interface MapViewProps {
   markers: MapMarker[];
   /** A dashed line of play. */
   line?: Coordinates[];
-  shapes?: CourseShape[];
+  /** Marked on the satellite view, to tell the course from its surroundings. */
+  course?: CourseGeometry;
   /** Called when the map first accepts camera moves, and after each move ends. */
   onViewportChange?: (viewport: MapViewport) => void;
   /** A tap outside every marker. */

@@ -89,6 +89,8 @@ export interface Services {
   network: NetworkMonitor;
   locator: Locator;
   MapView: ComponentType<MapViewProps> | null;
+  /** Whether MapView's satellite view shows photographs of the ground. */
+  hasSatelliteImagery: boolean;
   DatePicker: ComponentType<DatePickerProps>;
   shareSheet: ShareSheet;
   photoPicker: PhotoPicker;

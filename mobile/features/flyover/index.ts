@@ -1,0 +1,3 @@
+export { useCourseShapesQuery } from './endpoints';
+export { HoleFlyover } from './HoleFlyover';
+export { SiteSatelliteView, useHasSatelliteImagery } from './SiteSatelliteView';
