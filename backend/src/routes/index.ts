@@ -20,6 +20,7 @@ import { reviewRoutes } from './reviews';
 import { roundRoutes } from './rounds';
 import { scorecardRoutes } from './scorecards';
 import { searchRoutes } from './search';
+import { sourceRoutes } from './sources';
 import { teeTimeRoutes } from './teeTimes';
 
 // Express matches in this order: /clubs/pins (explore) must precede /clubs/:id (clubs).
@@ -36,6 +37,7 @@ export const routes: Route[] = [
   ...moderationRoutes,
   ...courseShapeRoutes,
   ...rankingRoutes,
+  ...sourceRoutes,
   ...authRoutes,
   ...passkeyRoutes,
   ...meRoutes,

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { CardButton, Column, Icon, Text } from '../../components';
+import { CardButton, Icon, Text } from '../../components';
+import { LabeledControl } from '../../components/LabeledControl';
 import { colors, radius, spacing } from '../../lib/theme';
 import { type NamedPlace, PlacePickerSheet } from '../search';
 
@@ -18,10 +19,7 @@ export function HomeRegionField({ place, isInvalid, onChange }: HomeRegionFieldP
   const hint = t(isInvalid ? 'profile.homeInvalid' : 'profile.homeHint');
 
   return (
-    <Column gap="xs">
-      <Text variant="overline" color="secondary" aria-hidden>
-        {t('profile.home')}
-      </Text>
+    <LabeledControl label={t('profile.home')}>
       <CardButton
         label={t('profile.homeLabel', { value })}
         hint={hint}
@@ -52,7 +50,7 @@ export function HomeRegionField({ place, isInvalid, onChange }: HomeRegionFieldP
           onClose={() => setIsPickerOpen(false)}
         />
       )}
-    </Column>
+    </LabeledControl>
   );
 }
 

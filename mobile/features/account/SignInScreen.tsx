@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Column, ScreenScrollView, Text } from '../../components';
+import { useSelector } from 'react-redux';
+import { Banner, Column, ScreenScrollView, Text } from '../../components';
+import { selectSessionEndReason } from '../../lib/session';
 import { spacing } from '../../lib/theme';
 import { DuneScene } from './DuneScene';
 import { EmailForm } from './EmailForm';
@@ -9,6 +11,13 @@ import { OtherSignInMethods } from './OtherSignInMethods';
 
 /** Keeps the focused field's hint and the button under it above the keyboard. */
 const KEYBOARD_OFFSET = 120;
+
+function SessionEndNotice() {
+  const { t } = useTranslation('account');
+  const reason = useSelector(selectSessionEndReason);
+  if (reason === undefined || reason === 'signedOut') return null;
+  return <Banner message={t(`signIn.${reason}`)} style={styles.notice} />;
+}
 
 export function SignInScreen() {
   const { t } = useTranslation(['account', 'common']);
@@ -26,6 +35,7 @@ export function SignInScreen() {
         </Column>
         <DuneScene />
         <Column style={styles.methods}>
+          <SessionEndNotice />
           <EmailForm />
           <OtherSignInMethods />
         </Column>
@@ -37,5 +47,6 @@ export function SignInScreen() {
 const styles = StyleSheet.create({
   content: { gap: 0, paddingHorizontal: 0 },
   masthead: { flexGrow: 1, paddingHorizontal: spacing.gutter, paddingTop: spacing.xl },
+  notice: { marginBottom: spacing.xl },
   methods: { paddingHorizontal: spacing.gutter, paddingTop: spacing.sm },
 });

@@ -31,7 +31,10 @@ export function useDrafts(entityType: string): Draft[] {
   );
 }
 
-/** Calls `onSynced` with the server's response, at the moment a write leaves the queue. */
+/**
+ * Calls `onSynced` with the server's response at the moment a write leaves the queue. The response
+ * is null when it has no body, and for a delete of something that was already gone.
+ */
 export function useWriteSynced<Response>(
   entityType: string,
   onSynced: (response: Response) => void,

@@ -1,5 +1,6 @@
 export {
   selectIsRestoringSession,
+  selectSessionEndReason,
   selectToken,
   selectUser,
   sessionEnded,

@@ -2,13 +2,15 @@ import { type SignInResponse, type User, userSchema } from '@marram/core';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 
+export type SessionEndReason = 'signedOut' | 'expired' | 'accountDeleted';
+
 export interface SessionState {
   isRestoring: boolean;
   token: string | null;
   user: User | null;
+  /** Why the previous session ended. Set only while signed out. */
+  endReason?: SessionEndReason;
 }
-
-export type SessionEndReason = 'signedOut' | 'expired' | 'accountDeleted';
 
 /** The profile is stored for an offline launch. The token is only in the secure store. */
 export const persistedSessionSchema = z.object({ user: userSchema.nullable() });
@@ -23,7 +25,10 @@ export const sessionSlice = createSlice({
       _state,
       { payload }: PayloadAction<SignInResponse & { persistedState: Record<string, unknown> }>,
     ) => ({ isRestoring: false, token: payload.token, user: payload.user }),
-    sessionEnded: (_state, _action: PayloadAction<SessionEndReason>) => SIGNED_OUT,
+    sessionEnded: (_state, { payload }: PayloadAction<SessionEndReason>) => ({
+      ...SIGNED_OUT,
+      endReason: payload,
+    }),
     noSessionRestored: () => SIGNED_OUT,
     userUpdated(state, { payload }: PayloadAction<User>) {
       if (state.user?.id === payload.id) state.user = payload;
@@ -31,6 +36,7 @@ export const sessionSlice = createSlice({
   },
   selectors: {
     selectIsRestoringSession: (state) => state.isRestoring,
+    selectSessionEndReason: (state) => state.endReason,
     selectToken: (state) => state.token,
     selectUser: (state) => state.user,
     selectUserId: (state) => state.user?.id ?? null,
@@ -39,5 +45,10 @@ export const sessionSlice = createSlice({
 
 export const { sessionStarted, sessionEnded, noSessionRestored, userUpdated } =
   sessionSlice.actions;
-export const { selectIsRestoringSession, selectToken, selectUser, selectUserId } =
-  sessionSlice.selectors;
+export const {
+  selectIsRestoringSession,
+  selectSessionEndReason,
+  selectToken,
+  selectUser,
+  selectUserId,
+} = sessionSlice.selectors;

@@ -53,7 +53,9 @@ export function signOut(): AppThunk<Promise<void>> {
     await dispatch(
       sendRequest({ method: 'POST', url: '/auth/signout', timeoutMs: SIGN_OUT_TIMEOUT_MS }),
     );
-    if (selectToken(getState()) === token) dispatch(sessionEnded('signedOut'));
+    // A 401 on a concurrent request can have ended the session already, as "expired".
+    const hasNewSession = ![token, null].includes(selectToken(getState()));
+    if (!hasNewSession) dispatch(sessionEnded('signedOut'));
   };
 }
 

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '../../../features/shell/NotFoundScreen';
+export { RankingsScreen as default } from '../../../features/rankings';

@@ -1,9 +1,9 @@
 export const account = {
   signIn: {
-    tagline: 'Find the course. Catch the tee time. Keep every round.',
+    tagline: 'Find the course. Catch the tee time.\nKeep every round.',
     email: 'E-mail',
     emailPlaceholder: 'you@example.com',
-    emailCodeHint: 'We’ll send a code to sign you in, or to sign you up.',
+    emailCodeHint: 'We’ll send you a code to sign in or sign up.',
     emailPasswordHint: 'The address you signed up with.',
     emailInvalid: 'Enter an address like you@example.com.',
     password: 'Password',
@@ -16,6 +16,8 @@ export const account = {
     usePassword: 'Use a password instead',
     useCode: 'Use a code instead',
     forgotPassword: 'Forgot password?',
+    expired: 'You’ve been signed out. Sign in again to carry on.',
+    accountDeleted: 'Your account has been deleted.',
     or: 'or',
     google: 'Continue with Google',
     passkey: 'Sign in with a passkey',
@@ -45,7 +47,7 @@ export const account = {
   },
   profile: {
     setupTitle: 'Set up your profile',
-    setupIntro: 'This is how the golfers you play with will find you.',
+    setupIntro: 'This is how your friends will find you.',
     editTitle: 'Edit profile',
     addPhoto: 'Add a photo',
     changePhoto: 'Change photo',
@@ -92,7 +94,6 @@ export const account = {
     deleteMessage:
       'Your profile, rounds, handicap, badges, bag, reviews, photos and messages will be deleted. Each circle you own passes to its longest-standing member. This can’t be undone.',
     deleteConfirm: 'Delete for good',
-    deleted: 'Your account has been deleted.',
   },
   passkeys: {
     title: 'Passkeys',
@@ -127,7 +128,6 @@ export const account = {
     moveUp: 'Move up',
     moveDown: 'Move down',
     moved: 'Moved to position {{position, number}} of {{count}}',
-    reorderHint: 'Drag a handle to reorder.',
     notSaved: 'Not saved',
     discardDraft: 'Discard {{title}}',
     type: 'Type',

@@ -1,0 +1,34 @@
+import type { BagClubFields } from '@marram/core';
+import { randomUUID } from 'expo-crypto';
+import { type QueuedWrite, submitWrite } from '../../lib/queue';
+import type { BagEntry } from './bagEntries';
+
+export const BAG_ENTITY_TYPE = 'bagClub';
+
+function submitBagWrite(clubId: string, request: Pick<QueuedWrite, 'method' | 'url' | 'body'>) {
+  return submitWrite({
+    ...request,
+    entityType: BAG_ENTITY_TYPE,
+    entityId: clubId,
+    invalidatedTags: ['Bag'],
+  });
+}
+
+export function addClub(fields: BagClubFields) {
+  const id = randomUUID();
+  return submitBagWrite(id, { method: 'POST', url: '/me/bag', body: { ...fields, id } });
+}
+
+export function editClub(clubId: string, fields: BagClubFields) {
+  return submitBagWrite(clubId, { method: 'PATCH', url: `/me/bag/${clubId}`, body: fields });
+}
+
+export function deleteClub(clubId: string) {
+  return submitBagWrite(clubId, { method: 'DELETE', url: `/me/bag/${clubId}` });
+}
+
+export function moveClub(entries: BagEntry[], clubId: string, targetIndex: number) {
+  const ids = entries.map((entry) => entry.id).filter((id) => id !== clubId);
+  ids.splice(targetIndex, 0, clubId);
+  return submitBagWrite(clubId, { method: 'PUT', url: '/me/bag/order', body: { ids } });
+}

@@ -1,0 +1,48 @@
+import type { RankingEntry } from '@marram/core';
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Column, SectionHeader } from '../../components';
+import { spacing } from '../../lib/theme';
+import { RankingRow } from './RankingRow';
+
+interface RankingEntryListProps {
+  entries: RankingEntry[];
+  header: ReactElement;
+  /** Shown when there are no entries. */
+  fallback: ReactElement;
+}
+
+export function RankingEntryList({ entries, header, fallback }: RankingEntryListProps) {
+  const { t } = useTranslation('rankings');
+  const playedCount = entries.filter((entry) => entry.isPlayed).length;
+  return (
+    <FlashList
+      data={entries}
+      keyExtractor={(entry) => String(entry.rank)}
+      renderItem={({ item }) => (
+        <View style={styles.row}>
+          <RankingRow entry={item} />
+        </View>
+      )}
+      ListHeaderComponent={
+        <Column gap="xl" style={styles.header}>
+          {header}
+          {entries.length > 0 && (
+            <SectionHeader title={t('playedCount', { playedCount, totalCount: entries.length })} />
+          )}
+        </Column>
+      }
+      ListEmptyComponent={fallback}
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.lg },
+  header: { paddingBottom: spacing.md },
+  row: { paddingBottom: spacing.sm },
+});

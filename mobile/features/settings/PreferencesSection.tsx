@@ -1,0 +1,52 @@
+import { distanceUnitSchema, genderSchema, lengthUnitSchema } from '@marram/core';
+import type { ComponentProps } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RadioChips, Row, Section, Text } from '../../components';
+import { preferencesChanged, usePreferences } from '../../lib/preferences';
+import { useAppDispatch } from '../../lib/store';
+
+function PreferenceRow<Value>(props: ComponentProps<typeof RadioChips<Value>>) {
+  return (
+    <Row wrap justify="space-between">
+      <Text>{props.label}</Text>
+      <RadioChips {...props} />
+    </Row>
+  );
+}
+
+export function PreferencesSection() {
+  const { t } = useTranslation(['account', 'common']);
+  const dispatch = useAppDispatch();
+  const preferences = usePreferences();
+  return (
+    <Section title={t('settings.units')}>
+      <PreferenceRow
+        label={t('settings.distanceUnit')}
+        options={distanceUnitSchema.options.map((value) => ({
+          value,
+          label: t(`common:unitNames.${value}`),
+        }))}
+        value={preferences.distanceUnit}
+        onChange={(distanceUnit) => dispatch(preferencesChanged({ distanceUnit }))}
+      />
+      <PreferenceRow
+        label={t('settings.lengthUnit')}
+        options={lengthUnitSchema.options.map((value) => ({
+          value,
+          label: t(`common:unitNames.${value}`),
+        }))}
+        value={preferences.lengthUnit}
+        onChange={(lengthUnit) => dispatch(preferencesChanged({ lengthUnit }))}
+      />
+      <PreferenceRow
+        label={t('settings.gender')}
+        options={genderSchema.options.map((value) => ({
+          value,
+          label: t(`common:genders.${value}`),
+        }))}
+        value={preferences.gender}
+        onChange={(gender) => dispatch(preferencesChanged({ gender }))}
+      />
+    </Section>
+  );
+}

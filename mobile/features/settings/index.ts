@@ -1,0 +1,2 @@
+export { DataCreditsScreen } from './DataCreditsScreen';
+export { SettingsScreen } from './SettingsScreen';
