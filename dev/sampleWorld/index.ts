@@ -1,6 +1,7 @@
 import type { Database } from '@marram/backend/db/database';
 import sql from 'sql-template-tag';
 import { insertRows } from '../database/rowFactories';
+import { generateBag } from './bag';
 import { generateClubRows } from './clubRows';
 import { generateInventedClubs } from './inventedClubs';
 import { random } from './random';
@@ -44,6 +45,7 @@ export async function loadSampleWorld(db: Database, catalogueDirectory?: string)
       {
         sources: [SAMPLE_SOURCE],
         users,
+        bag_clubs: generateBag(TEST_LOGINS[0].id),
         reviews: clubs.flatMap((club) => generateReviews(club, userIds)),
         saved_clubs: savedClubs.map((club) => ({ userId: TEST_LOGINS[0].id, clubId: club.id })),
       },

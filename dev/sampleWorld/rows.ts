@@ -14,6 +14,7 @@ const TABLE_NAMES = [
   'users',
   'reviews',
   'saved_clubs',
+  'bag_clubs',
 ] as const;
 
 export type RowsByTable = Partial<Record<(typeof TABLE_NAMES)[number], object[]>>;

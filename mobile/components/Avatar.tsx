@@ -1,6 +1,7 @@
 import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 import { colors, radius } from '../lib/theme';
+import { Icon } from './Icon';
 import { Text } from './Text';
 
 interface AvatarProps {
@@ -24,7 +25,7 @@ export function Avatar({ name, photoUrl, size = 40 }: AvatarProps) {
         allowFontScaling={false}
         style={{ fontSize: Math.max(11, size * 0.38), lineHeight: size * 0.52 }}
       >
-        {getInitials(name)}
+        {getInitials(name) || <Icon name="person" size={size * 0.45} color="faint" />}
       </Text>
       {photoUrl !== null && (
         <Image
