@@ -74,7 +74,7 @@ BEGIN
     nullif(clubs.facilities, '{}'),
     coalesce(tees.yards, nullif(ARRAY[courses.length_yards], '{NULL}')),
     tees.men_slopes, tees.women_slopes, ranking.ranks,
-    clubs.earth_point, lower(unaccent(clubs.name)), clubs.name, courses.name
+    clubs.earth_point, fold_search_text(clubs.name), clubs.name, courses.name
   FROM clubs
   JOIN courses ON courses.club_id = clubs.id,
   LATERAL (

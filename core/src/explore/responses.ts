@@ -82,7 +82,15 @@ export const courseCountsSchema = z.object({
       saved: switchCountsSchema,
     })
     .describe('The total with the filter set to that value, and the other filters kept'),
-  lists: z.array(z.object({ id: idSchema, name: z.string(), year: z.int(), count: countSchema })),
+  lists: z.array(
+    z.object({
+      id: idSchema,
+      name: z.string(),
+      publisher: z.string(),
+      year: z.int(),
+      count: countSchema,
+    }),
+  ),
   prices: z
     .array(
       z.object({ currency: currencyCodeSchema, priceCents: priceCentsSchema, count: countSchema }),

@@ -1,3 +1,8 @@
 import type { SliceRegistration } from '../../lib/store';
+import { exploreSlice, persistedExploreSchema } from './exploreSlice';
 
-export const exploreSlices: SliceRegistration[] = [];
+export { ExploreScreen } from './ExploreScreen';
+
+export const exploreSlices: SliceRegistration[] = [
+  { slice: exploreSlice, persistedSchema: persistedExploreSchema },
+];

@@ -122,7 +122,7 @@ export function countCourses(db: Queryable, criteria: CountsCriteria): Promise<C
         (
           SELECT coalesce(json_agg(list ORDER BY list.year DESC, list.name, list.id), '[]')
           FROM (
-            SELECT id, name, year,
+            SELECT id, name, publisher, year,
               (SELECT count(*) FROM unnest(course_ranks) ranks WHERE ranks ? id::text) AS count
             FROM ranking_lists
           ) list

@@ -1,0 +1,58 @@
+import type { CourseFilterName } from '@marram/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { Chip, ChipScroller } from '../../../components';
+import { usePreferences } from '../../../lib/preferences';
+import { selectFilters } from '../exploreSlice';
+import { useExploreQuery } from '../useExploreQuery';
+import { getChipLabels } from './filterLabels';
+import { FilterSheet } from './FilterSheet';
+import { getActiveFilterNames } from './filterValues';
+
+const PERMANENT_CHIPS = ['access', 'holes', 'minRating', 'ranked', 'hasTeeTimes'] as const;
+
+/** The filters that are on, with their values, and then the permanent chips that are off. */
+export function FilterChips() {
+  const { t } = useTranslation('explore');
+  const filters = useSelector(selectFilters);
+  const labels = getChipLabels(filters, usePreferences(), useExploreQuery().dayLabel);
+  const [openFilter, setOpenFilter] = useState<CourseFilterName | 'all' | null>(null);
+
+  const activeNames = getActiveFilterNames(filters);
+  const inactiveNames = PERMANENT_CHIPS.filter((name) => !activeNames.includes(name));
+  const chips = [
+    ...activeNames.map((name) => ({ name, label: labels[name] ?? '', isSelected: true })),
+    ...inactiveNames.map((name) => ({ name, label: t(`chips.${name}`), isSelected: false })),
+  ];
+
+  return (
+    <>
+      {/* The key scrolls back to the start, where a newly set filter's chip is. */}
+      <ChipScroller key={activeNames.length}>
+        <Chip
+          icon="options"
+          label={activeNames.length > 0 ? String(activeNames.length) : t('filters.title')}
+          aria-label={t('filters.label', { count: activeNames.length })}
+          isSelected={activeNames.length > 0}
+          onPress={() => setOpenFilter('all')}
+        />
+        {chips.map(({ name, ...chip }) => (
+          <Chip
+            key={name}
+            hint={t('filters.chipHint')}
+            onPress={() => setOpenFilter(name)}
+            {...chip}
+          />
+        ))}
+      </ChipScroller>
+      {openFilter && (
+        <FilterSheet
+          filterName={openFilter}
+          onShowAll={() => setOpenFilter('all')}
+          onClose={() => setOpenFilter(null)}
+        />
+      )}
+    </>
+  );
+}
