@@ -17,17 +17,20 @@ INSERT INTO sources (code, name, credit, url) VALUES
 
 -- Towns, and postcodes (rows with a postcode, named after their town).
 CREATE TABLE places (
-  id text PRIMARY KEY,
+  id text COLLATE "C" PRIMARY KEY,
   name display_name NOT NULL,
   postcode text,
   -- "California", "Scotland".
   region text,
+  -- GeoNames' code for the region: "US.CA".
+  region_key text,
   -- Set only where addresses abbreviate the region: "CA".
   region_code text,
   country country_code NOT NULL,
   lat latitude NOT NULL,
   lng longitude NOT NULL,
   population integer NOT NULL DEFAULT 0 CHECK (population >= 0),
+  time_zone text,
   -- Other spellings that search accepts: "München" for Munich.
   alternate_names text[] NOT NULL DEFAULT '{}'
 );
@@ -119,6 +122,61 @@ CREATE TABLE ranking_entries (
   printed_name display_name,
   printed_place text,
   CHECK (course_id IS NOT NULL OR printed_name IS NOT NULL),
-  PRIMARY KEY (list_id, rank),
-  UNIQUE (course_id, list_id)
+  -- Deferrable constraints are checked after the statement, so one UPDATE can swap two entries.
+  PRIMARY KEY (list_id, rank) DEFERRABLE,
+  CONSTRAINT course_ranked_once UNIQUE (course_id, list_id) DEFERRABLE
 );
+
+-- The triggers below complete an editor's UPDATE. An import writes every affected row itself.
+CREATE FUNCTION is_importing() RETURNS boolean LANGUAGE sql STABLE
+RETURN current_setting('marram.is_importing', true) IS NOT DISTINCT FROM 'true';
+
+-- A club that moves over 5 km takes the locality of the nearest town, except for the columns that
+-- the same UPDATE changes. It keeps its locality if its own town is within 15 km.
+CREATE FUNCTION update_club_locality() RETURNS trigger LANGUAGE plpgsql AS $$
+DECLARE
+  destination cube := to_earth_point(NEW.lat, NEW.lng);
+  place places;
+BEGIN
+  IF get_distance_km(OLD.earth_point, destination) <= 5 THEN
+    RETURN NEW;
+  END IF;
+  SELECT places.* INTO place
+  FROM places, get_distance_km(to_earth_point(lat, lng), destination) AS distance_km
+  WHERE lat BETWEEN NEW.lat - 1 AND NEW.lat + 1 AND postcode IS NULL AND distance_km <= 60
+  ORDER BY (name = NEW.town AND distance_km <= 15) IS TRUE DESC, distance_km
+  LIMIT 1;
+
+  IF NEW.town IS NOT DISTINCT FROM OLD.town THEN
+    NEW.town := place.name;
+  END IF;
+  IF (NEW.region, NEW.region_code) IS NOT DISTINCT FROM (OLD.region, OLD.region_code) THEN
+    NEW.region := place.region;
+    NEW.region_code := place.region_code;
+  END IF;
+  IF NEW.country IS NOT DISTINCT FROM OLD.country THEN
+    NEW.country := place.country;
+  END IF;
+  IF NEW.time_zone = OLD.time_zone THEN
+    NEW.time_zone := coalesce(place.time_zone, OLD.time_zone);
+  END IF;
+  RETURN NEW;
+END $$;
+
+CREATE TRIGGER update_club_locality BEFORE UPDATE OF lat, lng ON clubs
+FOR EACH ROW WHEN (NOT is_importing()) EXECUTE FUNCTION update_club_locality();
+
+-- Courses keep their offset from the club, unless they already lie nearer to its new position than
+-- to its old one. A course that repeats the club's name keeps doing so.
+CREATE FUNCTION update_club_courses() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  UPDATE courses SET name = NEW.name WHERE club_id = NEW.id AND name = OLD.name AND name <> NEW.name;
+  UPDATE courses
+  SET lat = greatest(-90, least(90, NEW.lat + (lat - OLD.lat))),
+    lng = greatest(-180, least(180, NEW.lng + (lng - OLD.lng)))
+  WHERE club_id = NEW.id AND earth_point <-> OLD.earth_point < earth_point <-> NEW.earth_point;
+  RETURN NULL;
+END $$;
+
+CREATE TRIGGER update_club_courses AFTER UPDATE OF name, lat, lng ON clubs
+FOR EACH ROW WHEN (NOT is_importing()) EXECUTE FUNCTION update_club_courses();

@@ -1,1 +1,2 @@
-export {};
+export { importCatalogue, type ImportReport } from './importCatalogue';
+export { formatReport } from './report';

@@ -1,0 +1,63 @@
+import { foldText, splitWords } from './words';
+
+const ACRONYM_PATTERN =
+  /\b(Tpc|Pga|Lpga|Rtj|Rv|Afb|Nas|Usa|Ymca|Vfw|Jw|Mgm|Gc|Cc|[B-DF-HJ-NP-TV-Z]su|Ii|Iii|Iv|Vi|Vii)\b/g;
+const AMENITY =
+  'Country|Tennis|Racquet|Swim|Yacht|Beach|Athletic|Social|Fish|Hunt|Polo|Ski|Lake|River';
+
+// OpenGolfAPI capitalises every word and drops punctuation. Each pair is a pattern and its repair.
+const REPAIRS: [RegExp, string][] = [
+  [/(?<=[a-z]{2})tm\b/g, ''],
+  [/^(.+ At )?(.+?),? The$/, '$1The $2'],
+  [/(?<=[a-z]{2}) S\b(?!\.)/g, "'s"],
+  [/\b(No|St|Mt|Ft|Dr|Jr) (?=\w)/g, '$1. '],
+  [new RegExp(`\\b(Golf|Yacht|Resort|Inn) (?=(${AMENITY}) (Club|Resort|Center)\\b)`, 'g'), '$1 & '],
+  [
+    /\b(Golf) (?=Tennis\b)|\b(Resort|Club) (?=(Spa|Casino|Lodge)\b)|\b(Inn) (?=Club\b)/g,
+    '$1$2$4 & ',
+  ],
+];
+
+/** Removes marks that are no part of a name. */
+export function tidyName(text: string): string {
+  return text
+    .replace(/[™®©]/g, '')
+    .normalize('NFKC')
+    .replace(/,? (Inc|LLC|Ltd)\b\.?/gi, '')
+    .replace(/^"([^"]+)"$/, '$1')
+    .replace(/\b[Gg]olf (course|club)$/, (words) =>
+      words.replace(/\b\w/g, (letter) => letter.toUpperCase()),
+    )
+    .trim();
+}
+
+export function repairCapitalizedName(text: string): string {
+  return REPAIRS.reduce((name, [pattern, repair]) => name.replace(pattern, repair), text)
+    .replace(ACRONYM_PATTERN, (acronym) => acronym.toUpperCase())
+    .replace(/\bMc([a-z])/g, (_, letter: string) => `Mc${letter.toUpperCase()}`)
+    .replace(/ (At|And|(Of|On|In|By)( The)?)(?= )/g, (words) => words.toLowerCase());
+}
+
+function getLetters(text: string): string {
+  return splitWords(text)
+    .filter((word) => word !== 'and')
+    .join('');
+}
+
+/** Takes the punctuation, accents and inner capitals that `text` lacks from other spellings of it. */
+export function restoreSpelling(text: string, references: readonly string[]): string {
+  const usableReferences = references.filter((reference) => /^\P{Ll}.*\p{Ll}/u.test(reference));
+  const hasMarks = (spelling: string) => /[^\w\s.,()]|[a-z][A-Z]| and /.test(spelling);
+  const richerText = usableReferences.find(
+    (reference) => hasMarks(reference) && getLetters(reference) === getLetters(text),
+  );
+  if (richerText) return richerText;
+
+  const richerTokens = usableReferences
+    .flatMap((reference) => reference.split(' '))
+    .filter(hasMarks);
+  return text
+    .split(' ')
+    .map((token) => richerTokens.find((richer) => foldText(richer) === foldText(token)) ?? token)
+    .join(' ');
+}

@@ -1,0 +1,45 @@
+import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js/max';
+
+const MAX_URL_LENGTH = 2000;
+// The format that clubs.phone accepts.
+const STORABLE_PHONE_PATTERN = /^\+?[0-9(][0-9 ().-]{5,24}$/;
+const FILLER_DIGITS_PATTERN = /(\d)\1{6}$|1234567/;
+// Unrelated clubs have pages on these hosts.
+const SHARED_HOST_PATTERN = /(^|\.)(facebook|instagram|google|golfnow|chronogolf|teeitup)\./;
+
+/** An http or https URL, or undefined. A bare host name such as "www.club.example" gets https. */
+export function normalizeUrl(text: string | undefined): string | undefined {
+  if (!text) return undefined;
+  const url = /^[\w-]+(\.[\w-]+)*\.[a-z]{2,}(\/|$)/i.test(text)
+    ? `https://${text}`
+    : text.replace(/^https?/i, (scheme) => scheme.toLowerCase());
+  const isValid = /^https?:\/\/[^\s/@]+(\/\S*)?$/.test(url) && URL.canParse(url);
+  return isValid && url.length <= MAX_URL_LENGTH ? url : undefined;
+}
+
+/** The host that identifies a club's own website. */
+export function getWebsiteHost(url: string | undefined): string | undefined {
+  const host = url && new URL(url).hostname.replace(/^www\./, '');
+  return host && !SHARED_HOST_PATTERN.test(host) ? host : undefined;
+}
+
+/** The number in international format, if the numbering plan has it. */
+export function normalizePhone(text: string, country: string | null): string | undefined {
+  const defaultCountry = country && isSupportedCountry(country) ? country : undefined;
+  const phone = parsePhoneNumberFromString(text, defaultCountry);
+  if (!phone?.isValid() || FILLER_DIGITS_PATTERN.test(phone.number)) return undefined;
+  return phone.format('INTERNATIONAL', { formatExtension: (number) => number });
+}
+
+/** An editor's number is stored as typed, provided that it can be dialled. */
+export function isDialable(text: string): boolean {
+  const digits = text.replace(/\D/g, '');
+  return STORABLE_PHONE_PATTERN.test(text) && digits.length >= 6 && !/^(\d)\1+$/.test(digits);
+}
+
+/** Removes a trailing ", Town, ST 12345, USA", which the club's own columns hold. */
+export function getStreetAddress(address: string | undefined): string | undefined {
+  return (
+    address?.replace(/(^|, )[^,]+, [A-Z]{2}( [\dA-Z -]{3,10})?(, (USA?|Canada))?$/, '') || undefined
+  );
+}

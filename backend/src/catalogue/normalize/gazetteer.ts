@@ -1,0 +1,115 @@
+import { type Coordinates, getDistanceKm, type Locality } from '@marram/core';
+import lookUpTimeZone from '@photostructure/tz-lookup';
+import type { Place } from '../../db/catalogue';
+import { findBest, groupBy } from '../collections';
+import { foldText } from '../names/words';
+import { SpatialIndex } from '../spatialIndex';
+
+/** How far a club can lie from the centre of its town or postcode. */
+export const TOWN_RADIUS_KM = 30;
+const SEARCH_RADII_KM = [6, 20, 60, 300];
+const MIN_NEIGHBOR_COUNT = 3;
+const MAX_TOWN_DISTANCE_KM = 60;
+
+interface Address {
+  town?: string;
+  postcode?: string;
+  country?: string;
+}
+
+function toTownKey(name: string): string {
+  return foldText(name)
+    .replace(/\bsaint\b/, 'st')
+    .replace(/^(town|city|village) of | (charter )?township$|[\s.-]/g, '');
+}
+
+/** Open water has a nautical time zone. */
+export function isAtSea({ lat, lng }: Coordinates): boolean {
+  return lookUpTimeZone(lat, lng).startsWith('Etc/');
+}
+
+export class Gazetteer {
+  private readonly index: SpatialIndex<Place>;
+  private readonly placesByName: Map<string, Place[]>;
+  private readonly placesByPostcode: Map<string, Place[]>;
+
+  constructor(
+    places: readonly Place[],
+    /** The time zones that the database accepts. */
+    private readonly timeZones: ReadonlySet<string>,
+  ) {
+    this.index = new SpatialIndex(places);
+    this.placesByName = groupBy(places, ({ name }) => toTownKey(name));
+    this.placesByPostcode = groupBy(places, ({ postcode }) => postcode ?? undefined);
+  }
+
+  /** Towns and postcodes of that name, anywhere. */
+  findByName(name = ''): Place[] {
+    return this.placesByName.get(toTownKey(name)) ?? [];
+  }
+
+  findByPostcode({ postcode = '', country }: Address): Place | undefined {
+    const places = this.placesByPostcode.get(postcode.replace(/-\d{4}$/, ''));
+    return places?.find((place) => place.country === country);
+  }
+
+  /** A few of the nearest places, nearest first. */
+  findNearby(position: Coordinates): Place[] {
+    let places: Place[] = [];
+    for (const radiusKm of SEARCH_RADII_KM) {
+      places = this.index.findWithin(position, radiusKm);
+      if (places.length >= MIN_NEIGHBOR_COUNT) break;
+    }
+    return places;
+  }
+
+  /** A source's address counts only as far as it agrees with the position. */
+  locate(position: Coordinates, address: Address): Locality & { timeZone: string } {
+    const nearbyPlaces = this.findNearby(position);
+    const place =
+      this.findStatedPlace(position, address) ?? selectTown(position, nearbyPlaces, address);
+    const timeZone = this.selectTimeZone(
+      position,
+      nearbyPlaces.filter(({ country }) => country === place?.country),
+    );
+    if (!place) {
+      const country = address.country?.match(/^[A-Z]{2}$/)?.[0] ?? null;
+      return { town: address.town ?? null, region: null, regionCode: null, country, timeZone };
+    }
+    const { name, region, regionCode, country } = place;
+    const town = getDistanceKm(position, place) <= MAX_TOWN_DISTANCE_KM ? name : null;
+    return { town, region, regionCode, country, timeZone };
+  }
+
+  /** The town or postcode of `address`, if it lies near `position`. */
+  findStatedPlace(position: Coordinates, address: Address): Place | undefined {
+    const [town] = findBest(
+      this.findByName(address.town),
+      (place) => -getDistanceKm(position, place),
+    );
+    return [town, this.findByPostcode(address)].find(
+      (place) => place && getDistanceKm(position, place) <= TOWN_RADIUS_KM,
+    );
+  }
+
+  /** The time-zone map is coarse at borders, so the nearby towns can overrule it. */
+  private selectTimeZone(position: Coordinates, nearbyPlaces: Place[]): string {
+    const mapZone = lookUpTimeZone(position.lat, position.lng);
+    const townZones = nearbyPlaces
+      .filter((place) => getDistanceKm(position, place) <= TOWN_RADIUS_KM)
+      .flatMap(({ timeZone }) => timeZone ?? []);
+    const candidates = townZones.includes(mapZone)
+      ? [mapZone, ...townZones]
+      : [...townZones, mapZone];
+    return candidates.find((zone) => this.timeZones.has(zone)) ?? mapZone;
+  }
+}
+
+/** The nearest town, where a town of 100,000 counts as half as far away as a village. */
+function selectTown(position: Coordinates, places: Place[], address: Address): Place | undefined {
+  const placesInCountry = places.filter(({ country }) => country === address.country);
+  return findBest(
+    placesInCountry.length > 0 ? placesInCountry : places,
+    (place) => -getDistanceKm(position, place) / Math.log10(Math.max(place.population, 300)),
+  )[0];
+}

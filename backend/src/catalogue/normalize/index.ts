@@ -1,0 +1,58 @@
+import { createNote, type Listing, type Note, type SourceData, SOURCES } from '../model';
+import { repairCapitalizedName, tidyName } from '../names/spelling';
+import { splitCourseList } from '../names/split';
+import { validateCard } from './cards';
+import { getStreetAddress, normalizeUrl } from './contacts';
+import { removeCopies } from './copies';
+import type { Gazetteer } from './gazetteer';
+import { attachHoles, attachShapes } from './geometry';
+import { correctPositions } from './positions';
+import { joinReleases } from './releases';
+import { findExclusionReason, removeAmenitySuffix } from './venues';
+
+/** By source. An editor's latest row comes first; other rows sort by key, whenever they came. */
+function compareByPrecedence(a: Listing, b: Listing): number {
+  if (a.source !== b.source) return SOURCES.indexOf(a.source) - SOURCES.indexOf(b.source);
+  if (a.source === 'editor') return 0;
+  return a.key < b.key ? -1 : 1;
+}
+
+/** "Belleisle & Seafield Golf Courses" becomes a listing for each course. */
+function expandCourseList(listing: Listing): Listing[] {
+  const courseNames = listing.card.pars.length === 0 ? splitCourseList(listing.name) : [];
+  if (courseNames.length === 0) return [listing];
+  const name = `${courseNames[0]} Golf Courses`;
+  return courseNames.map((courseName) => ({
+    ...listing,
+    key: `${listing.key}:${courseName}`,
+    name,
+    courseName,
+  }));
+}
+
+function cleanOpenData(listing: Listing, notes: Note[]): Listing[] {
+  const { source, details } = listing;
+  const name = source === 'opengolfapi' ? repairCapitalizedName(listing.name) : listing.name;
+  const cleaned = {
+    ...listing,
+    name: removeAmenitySuffix(tidyName(name)),
+    details: {
+      ...details,
+      address: getStreetAddress(details.address),
+      website: normalizeUrl(details.website),
+    },
+  };
+  const exclusionReason = findExclusionReason(cleaned);
+  if (!exclusionReason) return expandCourseList(cleaned);
+  notes.push(createNote(`Row set aside: ${exclusionReason}`, listing));
+  return [];
+}
+
+/** The believable listings, in order of precedence. An editor's text is kept as typed. */
+export function normalizeListings(data: SourceData, gazetteer: Gazetteer, notes: Note[]) {
+  const joined = joinReleases(data.listing).sort(compareByPrecedence);
+  const cleaned = attachShapes(attachHoles(joined, data.hole, notes), data.shape)
+    .flatMap((listing) => (listing.source === 'editor' ? listing : cleanOpenData(listing, notes)))
+    .map((listing) => ({ ...listing, card: validateCard(listing, notes) }));
+  return removeCopies(correctPositions(cleaned, gazetteer, notes), notes);
+}

@@ -1,0 +1,63 @@
+import { type Coordinates, getDistanceKm } from '@marram/core';
+import { findBest, groupBy } from '../collections';
+import { createNote, type Listing, type Note } from '../model';
+import { createName } from '../names/compare';
+import { type Gazetteer, isAtSea, TOWN_RADIUS_KM } from './gazetteer';
+
+const SAME_SITE_RADIUS_KM = 3;
+const COASTAL_RADIUS_KM = 15;
+
+function findNearest(listings: readonly Listing[], center: Coordinates, radiusKm: number) {
+  const [nearest] = findBest(listings, (listing) => -getDistanceKm(center, listing));
+  return nearest && getDistanceKm(center, nearest) <= radiusKm ? nearest : undefined;
+}
+
+/** Corrects OpenGolfAPI's misplaced rows from other evidence, and sets aside rows at sea. */
+export function correctPositions(listings: Listing[], gazetteer: Gazetteer, notes: Note[]) {
+  const mappedListings = listings.filter(({ source }) => source === 'osm');
+  const mappedByOsmId = groupBy(mappedListings, ({ osmId }) => osmId);
+  const mappedByName = groupBy(mappedListings, ({ name }) => createName(name).key);
+
+  /** The postcode, if it lies far from the row's position and the row's town confirms it. */
+  function findDistantPostcode(listing: Listing) {
+    const postcode = gazetteer.findByPostcode(listing);
+    if (!postcode || gazetteer.findStatedPlace(listing, listing)) return undefined;
+    return gazetteer.findStatedPlace(postcode, { town: listing.town }) && postcode;
+  }
+
+  function correctPosition(listing: Listing): Listing {
+    const element = mappedByOsmId.get(listing.osmId ?? 0)?.[0];
+    const postcode = findDistantPostcode(listing);
+    if (!element && !postcode) return listing;
+    const namesakes = mappedByName.get(createName(listing.name).key) ?? [];
+    if (findNearest(namesakes, listing, SAME_SITE_RADIUS_KM)) return listing;
+
+    const mapped =
+      namesakes.find((namesake) => namesake === element) ??
+      (postcode && findNearest(namesakes, postcode, TOWN_RADIUS_KM));
+    if (mapped) {
+      notes.push(createNote('Position corrected from OpenStreetMap', listing));
+      const moved = { ...listing, lat: mapped.lat, lng: mapped.lng };
+      if (postcode) return moved;
+      // An address that agrees with the wrong position was derived from it.
+      const details = { ...listing.details, address: undefined };
+      return { ...moved, town: undefined, postcode: undefined, details };
+    }
+    if (!postcode || !listing.osmId || isAtSea(listing)) return listing;
+    const moved = { ...listing, lat: postcode.lat, lng: postcode.lng };
+    notes.push(createNote('Position approximate: moved to the centre of its postcode', moved));
+    return moved;
+  }
+
+  function isOnLand(listing: Listing): boolean {
+    if (!isAtSea(listing)) return true;
+    const [place] = gazetteer.findNearby(listing);
+    if (place && getDistanceKm(listing, place) <= COASTAL_RADIUS_KM) return true;
+    notes.push(createNote('Row set aside: it lies at sea', listing));
+    return false;
+  }
+
+  return listings
+    .map((listing) => (listing.source === 'opengolfapi' ? correctPosition(listing) : listing))
+    .filter(isOnLand);
+}

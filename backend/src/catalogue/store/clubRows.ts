@@ -1,0 +1,53 @@
+import type { TableRow } from '../../db/catalogue';
+import { type Club, getSourceCodes } from '../match/model';
+import { createNote, type Note } from '../model';
+import { isDialable, normalizePhone } from '../normalize/contacts';
+import type { Gazetteer } from '../normalize/gazetteer';
+import { mergeDetails } from '../normalize/releases';
+
+function selectPhone({ listings }: Club, country: string | null, notes: Note[]) {
+  for (const listing of listings) {
+    const { phone } = listing.details;
+    if (!phone) continue;
+    const isTyped = listing.source === 'editor' && isDialable(phone);
+    const number = isTyped ? phone : normalizePhone(phone, country);
+    if (number) return number;
+    notes.push(createNote('Phone number set aside: not a real number', listing));
+  }
+  return undefined;
+}
+
+export function toClubRow(
+  club: Club,
+  id: string | undefined,
+  gazetteer: Gazetteer,
+  notes: Note[],
+): TableRow<'clubs'> {
+  const { listings } = club;
+  const details = mergeDetails(listings.map((listing) => listing.details));
+  const address =
+    listings.find(({ town }) => town) ?? listings.find(({ country }) => country) ?? {};
+  const locality = gazetteer.locate(club, address);
+  return {
+    id,
+    name: club.name,
+    description: details.description,
+    access_type: details.accessType,
+    facilities: details.facilities ?? [],
+    lat: club.lat,
+    lng: club.lng,
+    address: details.address,
+    town: locality.town,
+    region: locality.region,
+    region_code: locality.regionCode,
+    country: locality.country,
+    time_zone: locality.timeZone,
+    phone: selectPhone(club, locality.country, notes),
+    website: details.website,
+    booking_url: details.bookingUrl,
+    photo_urls: details.photoUrls ?? [],
+    architect: details.architect,
+    year_built: details.yearBuilt,
+    source_codes: getSourceCodes(listings),
+  };
+}

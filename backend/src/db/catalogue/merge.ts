@@ -1,0 +1,103 @@
+import sql, { join, raw, type Sql } from 'sql-template-tag';
+import type { Queryable } from '../database';
+import { executeBulk, executeInBatches } from './batches';
+import { type CatalogueRows, type TableDefinition, type TableName, TABLES } from './tables';
+
+// A three-way merge of `live` (the app's table), `previous` (what the last import derived) and
+// `incoming` (what this one derives). Where live differs from previous, an editor has changed it.
+
+export type CatalogueChanges = Record<
+  TableName,
+  { added: number; updated: number; removed: number }
+>;
+
+function toRow(alias: string, columns: readonly string[]): Sql {
+  return raw(`ROW(${columns.map((column) => `${alias}.${column}`).join(', ')})`);
+}
+
+function createStatements(name: TableName) {
+  const {
+    keyColumns,
+    columnGroups,
+    liveCondition = sql`true`,
+    removalCondition = sql`true`,
+  }: TableDefinition = TABLES[name];
+  const table = raw(name);
+  const incoming = raw(`incoming_${name}`);
+  const valueColumns = columnGroups.flat();
+  const columns = raw([...keyColumns, ...valueColumns].join(', '));
+  const hasSameKey = (a: string, b: string) =>
+    sql`${toRow(a, keyColumns)} = ${toRow(b, keyColumns)}`;
+  const isEqual = (a: string, b: string, group: readonly string[] = valueColumns) =>
+    sql`${toRow(a, group)} IS NOT DISTINCT FROM ${toRow(b, group)}`;
+  const mergedValues = join(
+    columnGroups.flatMap((group) =>
+      group.map(
+        (column) =>
+          sql`CASE WHEN ${isEqual('live', 'previous', group)} THEN incoming.${raw(column)} ELSE live.${raw(column)} END`,
+      ),
+    ),
+  );
+
+  return {
+    createIncoming: sql`CREATE TEMPORARY TABLE ${incoming} (LIKE imported.${table}) ON COMMIT DROP`,
+    fillIncoming: (json: string) =>
+      sql`INSERT INTO ${incoming} SELECT * FROM json_populate_recordset(NULL::${incoming}, ${json})`,
+    analyze: sql`ANALYZE ${incoming} (${raw(keyColumns.join(', '))})`,
+    // A row that an editor inserted counts as changed from a blank one, so its gaps get filled.
+    adopt: sql`
+      INSERT INTO imported.${table} (${raw(keyColumns.join(', '))})
+      SELECT ${raw(keyColumns.join(', '))} FROM ${incoming} AS incoming
+      WHERE EXISTS (SELECT FROM ${table} AS live WHERE ${hasSameKey('live', 'incoming')} AND ${liveCondition})
+        AND NOT EXISTS (SELECT FROM imported.${table} AS previous WHERE ${hasSameKey('previous', 'incoming')})`,
+    insert: sql`
+      INSERT INTO ${table} (${columns}) SELECT ${columns} FROM ${incoming} AS incoming
+      WHERE NOT EXISTS (SELECT FROM imported.${table} AS previous WHERE ${hasSameKey('previous', 'incoming')})`,
+    update: sql`
+      UPDATE ${table} AS live SET (${raw(valueColumns.join(', '))}) = ROW(${mergedValues})
+      FROM ${incoming} AS incoming JOIN imported.${table} AS previous ON ${hasSameKey('previous', 'incoming')}
+      WHERE ${hasSameKey('live', 'incoming')} AND ${liveCondition} AND NOT ${isEqual('previous', 'incoming')}
+        AND ROW(${mergedValues}) IS DISTINCT FROM ${toRow('live', valueColumns)}`,
+    remove: sql`
+      DELETE FROM ${table} AS live USING imported.${table} AS previous
+      WHERE ${hasSameKey('live', 'previous')} AND ${liveCondition} AND ${isEqual('live', 'previous')}
+        AND NOT EXISTS (SELECT FROM ${incoming} AS incoming WHERE ${hasSameKey('previous', 'incoming')})
+        AND ${removalCondition}`,
+    forgetPrevious: sql`
+      DELETE FROM imported.${table} AS previous WHERE NOT EXISTS (
+        SELECT FROM ${incoming} AS incoming
+        WHERE ${hasSameKey('previous', 'incoming')} AND ${isEqual('previous', 'incoming')})`,
+    rememberIncoming: sql`
+      INSERT INTO imported.${table} SELECT * FROM ${incoming} AS incoming
+      WHERE NOT EXISTS (SELECT FROM imported.${table} AS previous WHERE ${hasSameKey('previous', 'incoming')})`,
+  };
+}
+
+/** Writes the rows that changed since the last import, except where an editor has changed them. */
+export async function mergeCatalogueRows(
+  transaction: Queryable,
+  rows: CatalogueRows,
+): Promise<CatalogueChanges> {
+  const execute = (statement: Sql) => executeBulk(transaction, statement);
+  const names = Object.keys(TABLES) as TableName[];
+  const changes = {} as CatalogueChanges;
+
+  for (const name of names) {
+    const statements = createStatements(name);
+    const { prepareStatements = [] }: TableDefinition = TABLES[name];
+    await execute(statements.createIncoming);
+    await executeInBatches(transaction, rows[name], statements.fillIncoming);
+    for (const statement of [statements.analyze, ...prepareStatements, statements.adopt])
+      await execute(statement);
+    const added = await execute(statements.insert);
+    changes[name] = { added, updated: await execute(statements.update), removed: 0 };
+  }
+  // A club goes only after its courses have moved or gone.
+  for (const name of names.toReversed()) {
+    const statements = createStatements(name);
+    changes[name].removed = await execute(statements.remove);
+    await execute(statements.forgetPrevious);
+    await execute(statements.rememberIncoming);
+  }
+  return changes;
+}
