@@ -46,5 +46,6 @@ export default defineConfig(
       ],
     },
   },
+  { files: ['mobile/*.js'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   { files: UNTYPED_FILES, extends: [typescript.configs.disableTypeChecked] },
 );

@@ -1,4 +1,6 @@
+import { importCatalogue } from '@marram/backend/catalogue/index';
 import type { Database } from '@marram/backend/db/database';
+import { StartupError } from '@marram/backend/errors';
 import sql from 'sql-template-tag';
 import { insertRows } from '../database/rowFactories';
 import { generateBag } from './bag';
@@ -18,13 +20,20 @@ const SEED = 1744;
 const FRIEND_COUNT = 5;
 const SAVED_CLUB_COUNT = 2;
 
+async function importRealCatalogue(db: Database, directory: string): Promise<void> {
+  const { refusedFiles } = await importCatalogue(db, [directory]);
+  const lines = refusedFiles.map(({ path, reason }) => `CATALOGUE_DIR: refused ${path}: ${reason}`);
+  if (lines.length > 0) throw new StartupError(lines.join('\n'));
+}
+
 /** With `catalogueDirectory`, the real catalogue replaces every invented club but the showcase. */
 export async function loadSampleWorld(db: Database, catalogueDirectory?: string): Promise<void> {
+  if (catalogueDirectory) await importRealCatalogue(db, catalogueDirectory);
   const towns = catalogueDirectory ? [] : await readTowns();
   await insertRows(
     db,
     'places',
-    towns.map(({ line, timeZone, ...town }) => town),
+    towns.map(({ timeZone, ...town }) => town),
   );
 
   random.seed(SEED);

@@ -13,8 +13,6 @@ export interface Town extends Coordinates {
   regionCode: string | null;
   population: number;
   timeZone: string;
-  /** The town's row in GeoNames' table. */
-  line: string;
 }
 
 function parseTown(line: string): Town {
@@ -29,7 +27,6 @@ function parseTown(line: string): Town {
     regionCode: getCell(8) === 'US' ? getCell(10) : null,
     population: Number(getCell(14)),
     timeZone: getCell(17),
-    line,
   };
 }
 
