@@ -64,5 +64,8 @@ export async function resolveRoundValues(
   const scorecard = await getScorecard(db, input.courseId, userId);
   assertNotInFuture(input.playedOn, scorecard.course.timeZone, now);
   const card = keptCard ?? getPlayedCard(scorecard, input);
+  if (input.holeCount !== null && input.holeCount !== card.holeCount) {
+    throw new InvalidInputError(`That card has ${card.holeCount} holes, not ${input.holeCount}.`);
+  }
   return { ...input, ...card, totalStrokes: getTotalStrokes(input, card.holeCount) };
 }

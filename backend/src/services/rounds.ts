@@ -31,8 +31,7 @@ type RoundContext = Pick<AppContext, 'db' | 'getCurrentTime'>;
 
 const NOT_FOUND_MESSAGE = 'That round isn’t in your passport.';
 const NO_SCORES = { holeScores: null, totalStrokes: null };
-const INPUT_DEFAULTS = {
-  ...NO_SCORES,
+const WHOLE_COURSE = {
   secondCourseId: null,
   teeSetId: null,
   holesPlayed: 'all',
@@ -61,6 +60,12 @@ export async function getRoundsPage(
   return { rounds: pageRows.map(toRound), next };
 }
 
+async function assertNotDeleted(db: Queryable, userId: string, roundId: string): Promise<void> {
+  if (await hasTombstone(db, userId, roundId)) {
+    throw new ConflictError('This round was deleted.', 'deleted');
+  }
+}
+
 async function updatePassport(
   db: Queryable,
   userId: string,
@@ -72,16 +77,15 @@ async function updatePassport(
 }
 
 /** A repeated id changes nothing, so the app can replay the request. */
-export function logRound(context: RoundContext, userId: string, { id, ...input }: NewRound) {
+export function logRound(context: RoundContext, userId: string, { id, ...fields }: NewRound) {
+  const input = { ...WHOLE_COURSE, ...NO_SCORES, ...fields };
   const now = context.getCurrentTime();
   return runWithUserLock(context.db, userId, async (db) => {
     const existingRow = await findRound(db, userId, id);
     if (existingRow) return toRound(existingRow);
-    if (await hasTombstone(db, userId, id)) {
-      throw new ConflictError('You deleted this round.', 'deleted');
-    }
+    await assertNotDeleted(db, userId, id);
 
-    const values = await resolveRoundValues(db, userId, { ...INPUT_DEFAULTS, ...input }, { now });
+    const values = await resolveRoundValues(db, userId, input, { now });
     const position = await insertRound(db, userId, id, values);
     if (!position) throw new ConflictError('That id is already in use.');
     await updatePassport(db, userId, [position], now);
@@ -89,12 +93,17 @@ export function logRound(context: RoundContext, userId: string, { id, ...input }
   });
 }
 
-/** A new course resets the holes and tees, and a new score replaces both kinds of score. */
+/** Drops the fields of `round` that `changes` makes obsolete, such as the old course's tees. */
 function applyChanges(round: Round, changes: RoundChanges): RoundInput {
-  const { holeScores, totalStrokes } =
-    changes.holeScores || changes.totalStrokes ? NO_SCORES : round;
-  const hasNewCourse = (changes.courseId ?? round.courseId) !== round.courseId;
-  return { ...round, ...(hasNewCourse && INPUT_DEFAULTS), holeScores, totalStrokes, ...changes };
+  const isChanged = (key: keyof RoundInput) => key in changes && changes[key] !== round[key];
+  const hasOtherHoles = (['courseId', 'secondCourseId', 'holesPlayed'] as const).some(isChanged);
+  return {
+    ...round,
+    ...(isChanged('courseId') && WHOLE_COURSE),
+    ...((hasOtherHoles || changes.holeScores) && { holeCount: null }),
+    ...((changes.holeScores || isChanged('totalStrokes')) && NO_SCORES),
+    ...changes,
+  };
 }
 
 export function editRound(
@@ -105,6 +114,7 @@ export function editRound(
 ) {
   const now = context.getCurrentTime();
   return runWithUserLock(context.db, userId, async (db) => {
+    await assertNotDeleted(db, userId, roundId);
     const row = await findRound(db, userId, roundId);
     if (!row) throw new NotFoundError(NOT_FOUND_MESSAGE);
 

@@ -16,7 +16,7 @@ export const roundInputSchema = z.object({
   secondCourseId: idSchema.nullable(),
   teeSetId: idSchema.nullable(),
   holesPlayed: holesPlayedSchema,
-  /** Read only when the card does not give the hole count. */
+  /** For a course whose hole count is unknown. Anywhere else it has to match the card. */
   holeCount: z.int().min(1).max(MAX_HOLE_COUNT).nullable(),
   playedOn: dateSchema,
   holeScores: z.array(z.int().min(1).max(MAX_HOLE_SCORE)).min(1).max(MAX_HOLE_COUNT).nullable(),

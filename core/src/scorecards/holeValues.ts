@@ -4,13 +4,17 @@ export const HOLES_PER_NINE = 9;
 export const HOLES_PER_ROUND = 18;
 export const MAX_HOLE_COUNT = 36;
 
-export function areAllKnown(values: HoleValues): values is number[] {
+function areAllKnown(values: HoleValues): values is number[] {
   return values.length > 0 && !values.includes(null);
+}
+
+export function sumKnownValues(values: HoleValues): number {
+  return values.reduce<number>((sum, value) => sum + (value ?? 0), 0);
 }
 
 /** Null unless every value is known, because a partial sum would read as the total. */
 export function sumHoleValues(values: HoleValues): number | null {
-  return areAllKnown(values) ? values.reduce((sum, value) => sum + value, 0) : null;
+  return areAllKnown(values) ? sumKnownValues(values) : null;
 }
 
 /**

@@ -1,7 +1,8 @@
 import type { Gender } from '../catalogue';
 import { convertLength, type LengthUnit } from '../common';
-import { getDistanceKm, type Position, toCoordinates } from '../geo';
-import { HOLES_PER_NINE, sumHoleValues } from './holeValues';
+import { createHoleLine } from '../flyover';
+import type { Position } from '../geo';
+import { HOLES_PER_NINE, HOLES_PER_ROUND, sumHoleValues } from './holeValues';
 import type { CourseCard, TeeSet } from './schemas';
 
 // A nine rated this far above its par carries the rating for playing it twice.
@@ -39,6 +40,8 @@ export interface CourseLayout {
   /** The one or two cards that the layout is built from. */
   cards: CourseCard[];
   par: number | null;
+  /** The published length, which can be known when no tee is. */
+  lengthYards: number | null;
   /** What is known without choosing a tee. Empty when the hole count is unknown. */
   holes: LayoutHole[];
   tees: LayoutTee[];
@@ -99,7 +102,13 @@ function buildTee(card: CourseCard, teeSet: TeeSet): LayoutTee {
 export function buildCourseLayout(card: CourseCard): CourseLayout {
   const holes = buildHoles(card);
   const tees = card.teeSets.map((teeSet) => buildTee(card, teeSet));
-  return { cards: [card], par: getPar(card, holes), holes, tees };
+  return {
+    cards: [card],
+    par: getPar(card, holes),
+    lengthYards: card.course.lengthYards,
+    holes,
+    tees,
+  };
 }
 
 export function getPrintedLength({ printedLength }: LayoutHole, unit: LengthUnit): number | null {
@@ -113,19 +122,16 @@ export function getTeeLength(tee: LayoutTee, unit: LengthUnit): number | null {
 
 /** The length of the hole's line on the map, round its bends. */
 export function getMeasuredLength({ line }: LayoutHole, unit: LengthUnit): number | null {
-  if (!line) return null;
-  const points = line.map(toCoordinates);
-  const lengthKm = points.reduce(
-    (sum, point, index) => sum + getDistanceKm(points[index - 1] ?? point, point),
-    0,
-  );
-  return convertLength(lengthKm * 1000, 'm', unit);
+  const holeLine = createHoleLine(line);
+  return holeLine && convertLength(holeLine.lengthMeters, 'm', unit);
 }
 
+/** `lengthYards` is for 18 holes, and is scaled to each tee's hole count. */
 export function findTeeNearestLength(tees: LayoutTee[], lengthYards: number): LayoutTee | null {
   const candidates = tees.flatMap((tee) => {
     const teeYards = getTeeLength(tee, 'yd');
-    return teeYards === null ? [] : { tee, difference: Math.abs(teeYards - lengthYards) };
+    const targetYards = (lengthYards * tee.holes.length) / HOLES_PER_ROUND;
+    return teeYards === null ? [] : { tee, difference: Math.abs(teeYards - targetYards) };
   });
   return candidates.sort((a, b) => a.difference - b.difference)[0]?.tee ?? null;
 }

@@ -12,6 +12,10 @@ function listCards(scorecard: Scorecard): CourseCard[] {
   return [scorecard, ...scorecard.relatedCards];
 }
 
+export function findCourseCard(scorecard: Scorecard, courseId: string | null) {
+  return listCards(scorecard).find(({ course }) => course.id === courseId);
+}
+
 function isNine({ course, holes }: CourseCard): boolean {
   return course.holes === HOLES_PER_NINE && holes.length <= HOLES_PER_NINE;
 }
@@ -69,6 +73,7 @@ function combineNines(firstCard: CourseCard, secondCard: CourseCard): CourseLayo
   const second = buildCourseLayout(secondCard);
   return {
     cards: [...new Set([firstCard, secondCard])],
+    lengthYards: sumHoleValues([first.lengthYards, second.lengthYards]),
     par: sumHoleValues([first.par, second.par]),
     holes: combineHoles(first.holes, second.holes),
     tees: first.tees.flatMap((tee) => {
@@ -78,25 +83,32 @@ function combineNines(firstCard: CourseCard, secondCard: CourseCard): CourseLayo
   };
 }
 
+/** Indexes that come with other pars belong to another tee or to an outdated card. */
+function applyPublishedIndexes(tee: LayoutTee, publishedHoles: LayoutHole[]): LayoutTee {
+  const holes = tee.holes.flatMap((hole, index) => {
+    const { par, strokeIndex } = publishedHoles[index] ?? {};
+    return strokeIndex && par === hole.par ? { ...hole, strokeIndex } : [];
+  });
+  return holes.length === tee.holes.length ? { ...tee, holes } : tee;
+}
+
 /** Prefers the club's own card for two nines, as far as that card is known. */
-function applyPublishedCard(combined: CourseLayout, publishedCard: CourseCard): CourseLayout {
-  const holes = publishedCard.holes.map((hole, index) => ({
+function applyPublishedCard(combined: CourseLayout, card: CourseCard): CourseLayout {
+  const holesWithLines = card.holes.map((hole, index) => ({
     ...hole,
     line: hole.line ?? combined.holes[index]?.line ?? null,
   }));
+  const published = buildCourseLayout({ ...card, holes: holesWithLines });
+  const unpublishedTees = combined.tees
+    .filter((tee) => !findMatchingTee(tee, published.tees))
+    // Indexes that name no gender are the men's.
+    .map((tee) => (tee.gender === 'men' ? applyPublishedIndexes(tee, published.holes) : tee));
   const hasMoreDetail =
-    publishedCard.teeSets.length > 0 || (combined.tees.length === 0 && holes.length > 0);
-  if (hasMoreDetail) return buildCourseLayout({ ...publishedCard, holes });
-
-  // Indexes that come with other pars belong to another tee or to an outdated card.
-  const tees = combined.tees.map((tee) => {
-    const indexedHoles = tee.holes.flatMap((hole, index) => {
-      const { par, strokeIndex } = holes[index] ?? {};
-      return strokeIndex && par === hole.par ? { ...hole, strokeIndex } : [];
-    });
-    return indexedHoles.length === tee.holes.length ? { ...tee, holes: indexedHoles } : tee;
-  });
-  return { ...combined, tees };
+    published.tees.length > 0 || (combined.tees.length === 0 && card.holes.length > 0);
+  return {
+    ...(hasMoreDetail ? published : combined),
+    tees: [...published.tees, ...unpublishedTees],
+  };
 }
 
 function buildTwoNineLayout(
@@ -116,22 +128,14 @@ function buildTwoNineLayout(
   return publishedCard ? applyPublishedCard(combined, publishedCard) : combined;
 }
 
-function buildCardLayout(scorecard: Scorecard, card: CourseCard): CourseLayout {
-  const { firstNineId, secondNineId } = card.course;
-  return buildTwoNineLayout(scorecard, firstNineId, secondNineId) ?? buildCourseLayout(card);
-}
-
-/** The layout of the scorecard's own course. */
-export function buildDefaultLayout(scorecard: Scorecard): CourseLayout {
-  return buildCardLayout(scorecard, scorecard);
-}
-
 /** Null when the selection is neither a course of `scorecard` nor two of its nines. */
 export function buildSelectedLayout(
   scorecard: Scorecard,
   { courseId, secondCourseId }: CourseSelection,
 ): CourseLayout | null {
   if (secondCourseId !== null) return buildTwoNineLayout(scorecard, courseId, secondCourseId);
-  const card = listCards(scorecard).find(({ course }) => course.id === courseId);
-  return card ? buildCardLayout(scorecard, card) : null;
+  const card = findCourseCard(scorecard, courseId);
+  if (!card) return null;
+  const { firstNineId, secondNineId } = card.course;
+  return buildTwoNineLayout(scorecard, firstNineId, secondNineId) ?? buildCourseLayout(card);
 }

@@ -1,3 +1,3 @@
-import type { SliceRegistration } from '../../lib/store';
-
-export const passportSlices: SliceRegistration[] = [];
+export { HandicapHistoryScreen } from './HandicapHistoryScreen';
+export { PassportScreen } from './PassportScreen';
+export { PlayedCoursesScreen } from './PlayedCoursesScreen';

@@ -1,3 +1,19 @@
 import type { SliceRegistration } from '../../lib/store';
+import { scorecardSlice, scorecardStateSchema } from './scorecardSlice';
 
-export const scorecardSlices: SliceRegistration[] = [];
+export { AddTeesButtons } from './AddTeesButtons';
+export { CourseScreen } from './CourseScreen';
+export { formatRating, formatRoundDate } from './format';
+export { NinePicker } from './NinePicker';
+export { GenderChips, HoleCountChips } from './OptionChips';
+export { usePrefetchScorecards } from './scorecardApi';
+export { createIndexRow, createParRow, createScoreRow } from './table/cardRows';
+export { CardTable } from './table/CardTable';
+export { TeeChip } from './TeeChip';
+export { TeeSetScreen } from './teeForm/TeeSetScreen';
+export { useDefaultTee } from './useDefaultTee';
+export { useScorecard } from './useScorecard';
+
+export const scorecardSlices: SliceRegistration[] = [
+  { slice: scorecardSlice, persistedSchema: scorecardStateSchema },
+];

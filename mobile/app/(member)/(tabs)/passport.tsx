@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '../../../features/shell/NotFoundScreen';
+export { PassportScreen as default } from '../../../features/passport';

@@ -1,0 +1,1 @@
+export { HandicapHistoryScreen as default } from '../../features/passport';

@@ -1,0 +1,1 @@
+export { LogRoundScreen as default } from '../../features/rounds';

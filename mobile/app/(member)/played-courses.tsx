@@ -1,0 +1,1 @@
+export { PlayedCoursesScreen as default } from '../../features/passport';

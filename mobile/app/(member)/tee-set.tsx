@@ -1,0 +1,1 @@
+export { TeeSetScreen as default } from '../../features/scorecard';

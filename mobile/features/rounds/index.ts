@@ -1,0 +1,7 @@
+export { LogRoundScreen } from './form/LogRoundScreen';
+export { formatRoundFacts } from './format';
+export { openRound, RoundRow } from './RoundRow';
+export { useGetPlayedCoursesQuery, useRecentCourses } from './roundsApi';
+export { RoundScreen } from './RoundScreen';
+export type { TimelineEntry } from './timeline';
+export { useTimeline } from './useTimeline';

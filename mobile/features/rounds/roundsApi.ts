@@ -1,0 +1,44 @@
+import type { ClubListResponse, PlayedCourses, Round, RoundsPage } from '@marram/core';
+import { api } from '../../lib/api';
+
+const RECENT_COURSE_COUNT = 5;
+const NEARBY_CLUB_COUNT = 8;
+
+export const {
+  useListRoundsInfiniteQuery,
+  useGetRoundQuery,
+  useGetPlayedCoursesQuery,
+  useGetNearestClubsQuery,
+} = api.injectEndpoints({
+  endpoints: (build) => ({
+    listRounds: build.infiniteQuery<RoundsPage, void, string | null>({
+      infiniteQueryOptions: { initialPageParam: null, getNextPageParam: (page) => page.next },
+      query: ({ pageParam }) => ({
+        url: '/rounds',
+        params: { cursor: pageParam ?? undefined },
+        offlineCacheKey: `rounds/${pageParam ?? 'latest'}`,
+      }),
+      providesTags: ['Rounds'],
+    }),
+    getRound: build.query<Round, string>({
+      query: (id) => ({ url: `/rounds/${encodeURIComponent(id)}` }),
+      providesTags: ['Rounds'],
+    }),
+    getPlayedCourses: build.query<PlayedCourses, void>({
+      query: () => ({ url: '/me/played-courses', offlineCacheKey: 'playedCourses' }),
+      providesTags: ['Rounds'],
+    }),
+    getNearestClubs: build.query<ClubListResponse, string>({
+      query: (near) => ({
+        url: '/clubs',
+        params: { near, limit: NEARBY_CLUB_COUNT },
+        offlineCacheKey: 'nearestClubs',
+      }),
+    }),
+  }),
+});
+
+export function useRecentCourses() {
+  const { data } = useGetPlayedCoursesQuery();
+  return data?.courses.slice(0, RECENT_COURSE_COUNT) ?? [];
+}

@@ -1,0 +1,34 @@
+import { buildSelectedLayout, type CourseSelection } from '@marram/core';
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { QueryFallback, Screen, ScreenScrollView } from '../../components';
+import { CourseView } from './CourseView';
+import { useScorecard } from './useScorecard';
+
+export function CourseScreen() {
+  const { t } = useTranslation('scorecard');
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { query, scorecard } = useScorecard(id);
+  const [chosenNines, setChosenNines] = useState<CourseSelection | null>(null);
+  const selection = chosenNines ?? { courseId: scorecard?.course.id ?? id, secondCourseId: null };
+  const layout = scorecard && buildSelectedLayout(scorecard, selection);
+
+  if (!scorecard || !layout) {
+    return (
+      <Screen title={t('title')}>
+        <ScreenScrollView>
+          <QueryFallback query={query} />
+        </ScreenScrollView>
+      </Screen>
+    );
+  }
+  return (
+    <CourseView
+      scorecard={scorecard}
+      layout={layout}
+      selection={selection}
+      onChangeSelection={setChosenNines}
+    />
+  );
+}

@@ -1,0 +1,34 @@
+import type { RoundsPage, Scorecard } from '@marram/core';
+import { useEffect } from 'react';
+import { api, type Cached } from '../../lib/api';
+
+const scorecardApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    getScorecard: build.query<Cached<Scorecard>, string>({
+      query: (courseId) => ({
+        url: `/courses/${encodeURIComponent(courseId)}/holes`,
+        offlineCacheKey: `scorecard/${courseId}`,
+      }),
+      providesTags: ['TeeSets'],
+    }),
+    getLatestRoundAtCourse: build.query<RoundsPage, string>({
+      query: (courseId) => ({
+        url: '/rounds',
+        params: { courseId, limit: 1 },
+        offlineCacheKey: `latestRound/${courseId}`,
+      }),
+      providesTags: ['Rounds'],
+    }),
+  }),
+});
+
+export const { useGetScorecardQuery, useGetLatestRoundAtCourseQuery } = scorecardApi;
+const { usePrefetch } = scorecardApi;
+
+/** Stores the courses' cards on the device, so that a rated round can be logged there offline. */
+export function usePrefetchScorecards(courses: { id: string }[]): void {
+  const prefetchScorecard = usePrefetch('getScorecard');
+  useEffect(() => {
+    for (const { id } of courses) prefetchScorecard(id);
+  }, [courses, prefetchScorecard]);
+}

@@ -1,0 +1,23 @@
+import { findTeeNearestLength, type LayoutTee } from '@marram/core';
+import { useSelector } from 'react-redux';
+import { selectScorecardState } from './scorecardSlice';
+
+/** The tee nearest the length that the golfer likes. Null until they have given one. */
+export function useNearestTee(tees: LayoutTee[]): LayoutTee | null {
+  const { preferredLengthYards } = useSelector(selectScorecardState);
+  return preferredLengthYards === null ? null : findTeeNearestLength(tees, preferredLengthYards);
+}
+
+/** The tee last chosen at this club, else the nearest in length, else the middle one. */
+export function useDefaultTee(clubId: string, tees: LayoutTee[]): LayoutTee | null {
+  const { selectedTee } = useSelector(selectScorecardState);
+  const nearestTee = useNearestTee(tees);
+  const chosenTee = selectedTee?.clubId === clubId ? selectedTee : null;
+  return (
+    tees.find(({ id }) => id === chosenTee?.id) ??
+    tees.find(({ name }) => name === chosenTee?.name) ??
+    nearestTee ??
+    tees[Math.floor((tees.length - 1) / 2)] ??
+    null
+  );
+}
