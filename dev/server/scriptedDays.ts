@@ -21,60 +21,45 @@ const WEEKDAYS = { sunday: 0, monday: 1, saturday: 6 };
 export interface ClubScript {
   /** For 18 holes on a weekday morning. */
   priceDollars: number;
-  firstStartTime: string;
+  opensAt: string;
   intervalMinutes: number;
   cart: 'included' | 'optional' | 'none';
-  sellsTwilightNines?: boolean;
-  isClosedOnMondays?: boolean;
+  sellsLateNines?: boolean;
+  closesMondays?: boolean;
   /** Later days are not yet released. */
-  bookingWindowDays?: number;
+  releasedDays?: number;
   notice?: { text: string; firstDayOffset: number; lastDayOffset: number };
 }
 
+/** In the order of the showcase clubs that have a feed. */
 export const CLUB_SCRIPTS: ClubScript[] = [
   {
     priceDollars: 56,
-    firstStartTime: '07:00',
+    opensAt: '07:00',
     intervalMinutes: 10,
-    cart: 'optional',
+    cart: 'none',
     notice: { text: 'Greens aerated', firstDayOffset: -2, lastDayOffset: 5 },
   },
-  {
-    priceDollars: 38,
-    firstStartTime: '06:56',
-    intervalMinutes: 8,
-    cart: 'optional',
-    sellsTwilightNines: true,
-  },
-  {
-    priceDollars: 95,
-    firstStartTime: '07:20',
-    intervalMinutes: 10,
-    cart: 'included',
-    bookingWindowDays: 10,
-  },
+  { priceDollars: 38, opensAt: '06:56', intervalMinutes: 8, cart: 'none', sellsLateNines: true },
+  { priceDollars: 95, opensAt: '07:20', intervalMinutes: 10, cart: 'included', releasedDays: 10 },
   {
     priceDollars: 185,
-    firstStartTime: '07:12',
+    opensAt: '07:12',
     intervalMinutes: 12,
     cart: 'included',
-    isClosedOnMondays: true,
     notice: { text: 'Cart paths only', firstDayOffset: 1, lastDayOffset: 3 },
   },
+  { priceDollars: 82, opensAt: '07:10', intervalMinutes: 10, cart: 'optional' },
+  { priceDollars: 34, opensAt: '07:30', intervalMinutes: 10, cart: 'none', releasedDays: 7 },
+  { priceDollars: 74, opensAt: '07:03', intervalMinutes: 9, cart: 'optional', closesMondays: true },
   {
-    priceDollars: 48,
-    firstStartTime: '07:03',
-    intervalMinutes: 9,
-    cart: 'none',
-    bookingWindowDays: 7,
-  },
-  {
-    priceDollars: 74,
-    firstStartTime: '07:10',
-    intervalMinutes: 10,
+    priceDollars: 45,
+    opensAt: '06:52',
+    intervalMinutes: 8,
     cart: 'optional',
-    sellsTwilightNines: true,
+    sellsLateNines: true,
   },
+  { priceDollars: 52, opensAt: '07:15', intervalMinutes: 10, cart: 'none' },
 ];
 
 export interface ScriptedDay {
@@ -96,9 +81,7 @@ function createRates(script: ClubScript, course: FeedCourse, time: string, isWee
     cartCents: script.cart === 'optional' ? (CART_CENTS * holes) / 18 : null,
   });
   if (course.holes === 9) return [createRate(9)];
-  return isTwilight && script.sellsTwilightNines
-    ? [createRate(18), createRate(9)]
-    : [createRate(18)];
+  return isTwilight && script.sellsLateNines ? [createRate(18), createRate(9)] : [createRate(18)];
 }
 
 /** Mornings, weekends and the nearest days are the most booked. */
@@ -116,14 +99,14 @@ export function generateDay(
 ): ScriptedDay {
   const date = addDaysToDate(today, dayOffset);
   const weekday = new Date(date).getUTCDay();
-  if (dayOffset > (script.bookingWindowDays ?? Infinity))
+  if (dayOffset > (script.releasedDays ?? Infinity))
     return { date, status: 'not_released', slots: [] };
-  if (script.isClosedOnMondays && weekday === WEEKDAYS.monday)
+  if (script.closesMondays && weekday === WEEKDAYS.monday)
     return { date, status: 'closed', slots: [] };
 
   const isWeekend = weekday === WEEKDAYS.saturday || weekday === WEEKDAYS.sunday;
   const slots: FeedSlotInput[] = [];
-  let time = script.firstStartTime;
+  let time = script.opensAt;
   while (time <= LAST_START_TIME) {
     const openSpots = pickOpenSpots(time, dayOffset, isWeekend);
     slots.push({

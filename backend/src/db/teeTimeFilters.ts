@@ -1,5 +1,5 @@
 // The SQL form of core's getMatchingSlots, for queries that filter or sort many courses.
-// backend/test/teeTimeProperties.test.ts holds the two forms to the same results.
+// backend/test/teeTimes/sqlFilters.test.ts holds the two forms to the same results.
 import { SHEET_CONFIRMED_MS, SHEET_EXPIRY_MS, type TeeTimeFilter } from '@marram/core';
 import sql, { empty, type Sql } from 'sql-template-tag';
 

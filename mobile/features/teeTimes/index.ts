@@ -4,7 +4,7 @@ import { teeTimeSearchSchema, teeTimesSlice } from './teeTimesSlice';
 export { ClubTeeTimes } from './club/ClubTeeTimes';
 export { DayAndPartyPicker } from './day/DayAndPartyPicker';
 export { useChosenTeeTimeDate, useTeeTimeDay } from './day/useTeeTimeDay';
-export { formatPrice } from './format';
+export { formatPrice, formatTime } from './format';
 export { NoticeList } from './NoticeList';
 export { SlotTiles } from './slot/SlotTiles';
 export { TeeTimeCard } from './slot/TeeTimeCard';

@@ -78,11 +78,16 @@ export function createCurrencyPriceParser(currency: string | null): CellParser<n
     };
   }
   const parsePrice = createPriceParser(getCurrencyDigits(currency));
-  const expectedSign = getCurrencySign(currency);
+  // For CAD: none, "$", "C$" and "CA$".
+  const sign = getCurrencySign(currency);
+  const acceptedMarkers = ['', ...[0, 1, 2].map((length) => currency.slice(0, length) + sign)];
   return (text) => {
     const priceCents = parsePrice(text);
-    const [sign] = /[A-Z]{3}|\p{Sc}/u.exec(text.normalize('NFKC')) ?? [];
-    if (sign !== undefined && sign !== currency && !expectedSign.includes(sign)) {
+    const marker = text
+      .normalize('NFKC')
+      .replace(/[\d\s.,'’]/g, '')
+      .replace('円', '¥');
+    if (!acceptedMarkers.includes(marker.replace(currency, ''))) {
       throw new CellError(`is not in ${currency}. Put its code in the column "currency"`);
     }
     if (priceCents > MAX_PRICE_CENTS) throw new CellError('is too large for a price');

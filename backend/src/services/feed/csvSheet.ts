@@ -8,6 +8,7 @@ import {
   MAX_RATES_PER_SLOT,
   MAX_SLOTS_PER_DAY,
 } from '@marram/core';
+import moment from 'moment';
 import { CsvError, parseDateCell, readCsv } from '../../csv';
 import type { SheetCourse } from '../../db/teeSheets';
 import {
@@ -40,13 +41,27 @@ function groupRowsByDate(rows: SheetRow[]): Map<string, SheetRow[]> {
     const dateRows = rowsByDate.get(date) ?? [];
     dateRows.push(row);
     rowsByDate.set(date, dateRows);
-    if (dateRows.length > 1) continue;
-    const dates = [...rowsByDate.keys()].sort();
-    if ((dates.at(-1) ?? date) >= addDaysToDate(dates[0] ?? date, MAX_DAYS_PER_FILE)) {
-      throw row.createError('date', `a file spans at most ${MAX_DAYS_PER_FILE} days`);
-    }
   }
   return rowsByDate;
+}
+
+/** Every date from the earliest in the file to the latest. */
+function getDateRange(rowsByDate: Map<string, SheetRow[]>, lastAllowedDate: string): string[] {
+  const sortedDates = [...rowsByDate.keys()].sort();
+  const [firstDate] = sortedDates;
+  const lastDate = sortedDates.at(-1) ?? '';
+  const lastDateRow = rowsByDate.get(lastDate)?.[0];
+  if (!firstDate || !lastDateRow) throw new CsvError('The file has no rows below its header.');
+  if (lastDate > lastAllowedDate) {
+    throw lastDateRow.createError('date', `the latest date allowed is ${lastAllowedDate}`);
+  }
+
+  const dayCount = moment.utc(lastDate).diff(moment.utc(firstDate), 'days') + 1;
+  if (dayCount > MAX_DAYS_PER_FILE) {
+    const reason = `a file spans at most ${MAX_DAYS_PER_FILE} days, and this one starts on ${firstDate}`;
+    throw lastDateRow.createError('date', reason);
+  }
+  return Array.from({ length: dayCount }, (_, offset) => addDaysToDate(firstDate, offset));
 }
 
 /** The one currency that the rows name, or null when they name none. */
@@ -132,17 +147,11 @@ export function parseSheetCsv(
 ): Map<string, CsvDay> {
   const rows = readCsv(text, SHEET_COLUMNS);
   const rowsByDate = groupRowsByDate(rows);
-  const dates = [...rowsByDate.keys()].sort();
-  const [firstDate] = dates;
-  const lastDate = dates.at(-1);
-  if (!firstDate || !lastDate) throw new CsvError('The file has no rows below its header.');
-  const lateRow = lastDate > lastAllowedDate && rowsByDate.get(lastDate)?.[0];
-  if (lateRow) throw lateRow.createError('date', `the latest date allowed is ${lastAllowedDate}`);
-
   const currency = readCurrency(rows) ?? getCountryCurrency(course.country);
-  const days = new Map<string, CsvDay>();
-  for (let date = firstDate; date <= lastDate; date = addDaysToDate(date, 1)) {
-    days.set(date, readDay(date, rowsByDate.get(date) ?? [], currency, course.timeZone));
-  }
-  return days;
+  return new Map(
+    getDateRange(rowsByDate, lastAllowedDate).map((date) => [
+      date,
+      readDay(date, rowsByDate.get(date) ?? [], currency, course.timeZone),
+    ]),
+  );
 }
