@@ -38,7 +38,10 @@ CREATE FUNCTION fold_search_text(input text) RETURNS text
 LANGUAGE sql IMMUTABLE PARALLEL SAFE
 RETURN btrim(regexp_replace(
   regexp_replace(
-    replace(lower(unaccent('unaccent'::regdictionary, normalize(input, NFKC))), '''', ''),
+    -- Apostrophes, and the full stops inside initials (T.P.C.), do not separate words.
+    regexp_replace(
+      lower(unaccent('unaccent'::regdictionary, normalize(input, NFKC))), '''|\.(?=[a-z]\.)', '', 'g'
+    ),
     '[\u3040-\u30ff\u3400-\u9fff\uac00-\ud7af]', ' \& ', 'g'
   ),
   '[\x01-/:-@[-`{-\u00bf\u2000-\u303f\u30fb]+', ' ', 'g'

@@ -13,7 +13,7 @@ CREATE FUNCTION get_search_cell(lat double precision, lng double precision) RETU
 LANGUAGE sql IMMUTABLE PARALLEL SAFE
 RETURN '#' || floor(lat / 2)::integer::text || '/' || floor(lng / 2)::integer::text;
 
-CREATE FUNCTION build_search_lexemes(name text, locality text, markers text) RETURNS tsvector
+CREATE FUNCTION build_search_lexemes(name text, locality text, markers text, indexes_initials boolean) RETURNS tsvector
 LANGUAGE plpgsql IMMUTABLE PARALLEL SAFE SET search_path FROM CURRENT AS $$
 DECLARE
   name_words text := fold_search_text(name);
@@ -21,7 +21,10 @@ DECLARE
   word text;
 BEGIN
   FOREACH word IN ARRAY string_to_array(name_words, ' ') LOOP
-    lexemes := lexemes || ' ' || left(word, 1) || '* ' || left(word, 2) || '* ' || left(word, 3) || '*';
+    lexemes := lexemes || ' ' || left(word, 3) || '*';
+    IF indexes_initials THEN
+      lexemes := lexemes || ' ' || left(word, 1) || '* ' || left(word, 2) || '*';
+    END IF;
   END LOOP;
   RETURN to_lexemes(lexemes);
 END $$;
@@ -33,10 +36,10 @@ RETURN array_to_string(words, ' ');
 -- Spelling correction
 
 -- A word and its misspelling share a key when they sound alike, or when deleting at most one
--- letter from each makes them equal.
+-- letter from each makes them equal. PostgreSQL's metaphone would read "ght" as "ft".
 CREATE FUNCTION get_spelling_keys(word text) RETURNS text[]
 LANGUAGE sql IMMUTABLE PARALLEL SAFE
-RETURN ARRAY[word, coalesce(nullif(dmetaphone(word), '') || right(word, 1), word)]
+RETURN ARRAY[word, coalesce(nullif(metaphone(replace(left(word, 40), 'ght', 't'), 10), ''), word)]
   || ARRAY(SELECT overlay(word PLACING '' FROM index FOR 1) FROM generate_series(1, length(word)) AS index);
 
 -- Every word that has been indexed. A word that is no longer used only adds a correction with no match.
@@ -69,7 +72,9 @@ ALTER TABLE places ADD COLUMN lexemes tsvector GENERATED ALWAYS AS (
       get_search_cell(lat, lng),
       CASE WHEN population >= 15000 THEN '#tier1' END,
       CASE WHEN population >= 400000 THEN '#tier2' END
-    )
+    ),
+    -- A village needs three letters of a word.
+    population >= 15000
   )
 ) STORED;
 CREATE INDEX ON places USING gin (lexemes) WITH (gin_pending_list_limit = 256);
@@ -119,9 +124,10 @@ BEGIN
         join_words(club.town, club.region, club.region_code, club.country),
         join_words(
           get_search_cell(course.lat, course.lng),
-          CASE WHEN prominence >= 0.75 THEN '#tier1' END,
+          CASE WHEN prominence >= 1.25 THEN '#tier1' END,
           CASE WHEN prominence >= 2 THEN '#tier2' END
-        )
+        ),
+        true
       ),
       to_lexemes(fold_search_text(join_words(club.name, course.name))),
       prominence,
@@ -131,6 +137,7 @@ BEGIN
     CROSS JOIN LATERAL (
       SELECT coalesce(3 - min(rank) / 100.0, 0)
         + get_review_weight(greatest(club.rating_count, course.rating_count))
+        + 0.25 * (SELECT least(count(*) - 1, 5) FROM courses WHERE club_id = club.id AND first_nine_id IS NULL)
         + 0.25 * (club.website IS NOT NULL)::integer
         + 0.25 * (course.holes >= 18 IS TRUE)::integer AS prominence
       FROM ranking_entries WHERE course_id = course.id
@@ -149,7 +156,9 @@ END $$;
 
 CREATE FUNCTION index_inserted_courses() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
-  PERFORM refresh_search_documents(ARRAY(SELECT id FROM new_rows));
+  PERFORM refresh_search_documents(ARRAY(
+    SELECT id FROM courses WHERE club_id IN (SELECT club_id FROM new_rows)
+  ));
   RETURN NULL;
 END $$;
 

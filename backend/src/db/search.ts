@@ -2,18 +2,23 @@ import type { Coordinates, SearchResponse } from '@marram/core';
 import sql, { type Sql } from 'sql-template-tag';
 import type { Queryable } from './database';
 
-const COURSE_LIMIT = sql`20`;
+const COURSE_LIMIT = sql`15`;
 const PLACE_LIMIT = sql`6`;
-const CANDIDATES_PER_PASS = sql`60`;
+const COURSES_PER_PASS = sql`40`;
+const PLACES_PER_PASS = sql`20`;
 
 /** Every string is tsquery syntax. The two matches select rows, and the other queries score them. */
 export interface TextQueries {
   courseMatch: string;
   placeMatch: string;
-  wholeWords: string;
+  /** The query is certain to match too many rows, as "golf" and "gr" do. */
+  isBroad: boolean;
+  wholeWords: string | null;
   withOptionalWords: string;
   allInName: string;
   anyInName: string;
+  /** A place scores higher when its main name, and not an alternate one, starts with one of these. */
+  firstWords: string[];
   /** A name scores lower for each word that is not among these. */
   ignoredNameWords: string[];
 }
@@ -36,8 +41,8 @@ export function findSpellingCorrections(db: Queryable, typedWords: string[]) {
         FROM search_words, levenshtein(word, left(typed_word, 100)) AS distance
         WHERE spelling_keys && get_spelling_keys(typed_word)
           AND distance <= greatest(2, length(typed_word) / 3)
-        ORDER BY distance - similarity(word, typed_word), word
-        LIMIT 12
+        ORDER BY distance - 4 * similarity(word, typed_word) - (soundex(word) = soundex(typed_word))::integer, word
+        LIMIT 20
       )
       UNION ALL
       SELECT parts
@@ -52,19 +57,19 @@ export function findSpellingCorrections(db: Queryable, typedWords: string[]) {
  * All matches of a narrow query. A broad query has too many to score, so it yields a sample plus
  * the matches likely to score best: whole words, nearby cells and prominence tiers.
  */
-function selectCandidates(table: Sql, match: Sql): Sql {
+function selectCandidates(table: Sql, match: Sql, limit: Sql): Sql {
   return sql`
     WITH first_pass AS (
-      SELECT ctid, * FROM ${table} WHERE lexemes @@ ${match} LIMIT ${CANDIDATES_PER_PASS}
+      SELECT ctid, * FROM ${table} WHERE NOT input.is_broad AND lexemes @@ ${match} LIMIT ${limit}
     )
     SELECT DISTINCT ON (ctid) * FROM (
       SELECT * FROM first_pass
       UNION ALL
       SELECT narrowed.*
       FROM unnest(input.narrowings) AS narrowing, LATERAL (
-        SELECT ctid, * FROM ${table} WHERE lexemes @@ (${match} && narrowing) LIMIT ${CANDIDATES_PER_PASS}
+        SELECT ctid, * FROM ${table} WHERE lexemes @@ (${match} && narrowing) LIMIT ${limit}
       ) AS narrowed
-      WHERE (SELECT count(*) FROM first_pass) = ${CANDIDATES_PER_PASS}
+      WHERE input.is_broad OR (SELECT count(*) FROM first_pass) = ${limit}
     ) AS passes`;
 }
 
@@ -72,12 +77,12 @@ const RANKED_COURSES = sql`
   SELECT course_id,
     2 * (lexemes @@ input.all_in_name)::integer
       + 1.5 * (lexemes @@ input.any_in_name)::integer::float8
-      + (lexemes @@ input.whole_words)::integer
+      + (lexemes @@ input.whole_words IS TRUE)::integer
       + 0.7 * (lexemes @@ input.with_optional_words)::integer::float8
       - 0.5 * length(ts_delete(name_words, input.ignored_name_words))::float8
       + prominence
       + coalesce(3.5 / (1 + (earth_point <-> input.origin) / 80), 0) AS score
-  FROM (${selectCandidates(sql`course_search_documents`, sql`input.course_match`)}) AS candidate
+  FROM (${selectCandidates(sql`course_search_documents`, sql`input.course_match`, COURSES_PER_PASS)}) AS candidate
   ORDER BY score DESC, course_id
   LIMIT ${COURSE_LIMIT}`;
 
@@ -86,10 +91,11 @@ const RANKED_PLACES = sql`
     postcode IS NOT NULL OR lexemes @@ '#tier1' AS is_prominent,
     log((population + 1)::float8)
       + (lexemes @@ input.all_in_name)::integer
-      + 1.5 * (lexemes @@ input.whole_words)::integer::float8
+      + 1.5 * (lexemes @@ input.whole_words IS TRUE)::integer::float8
+      + 1.5 * (fold_search_text(name) ^@ ANY (input.first_words))::integer::float8
       - 0.05 * length(name)::float8
       + coalesce(2 / (1 + (to_earth_point(lat, lng) <-> input.origin) / 150), 0) AS score
-  FROM (${selectCandidates(sql`places`, sql`input.place_match`)}) AS candidate
+  FROM (${selectCandidates(sql`places`, sql`input.place_match`, PLACES_PER_PASS)}) AS candidate
   ORDER BY score DESC, id
   LIMIT ${PLACE_LIMIT}`;
 
@@ -104,9 +110,11 @@ export function findSearchMatches(
       SELECT
         ${includeCourses ? queries.courseMatch : null}::tsquery AS course_match,
         ${queries.placeMatch}::tsquery AS place_match,
+        ${queries.isBroad}::boolean AS is_broad,
         ${queries.withOptionalWords}::tsquery AS with_optional_words,
         ${queries.allInName}::tsquery AS all_in_name,
         ${queries.anyInName}::tsquery AS any_in_name,
+        ${queries.firstWords}::text[] AS first_words,
         ${queries.ignoredNameWords}::text[] AS ignored_name_words,
         whole_words,
         CASE WHEN lat IS NOT NULL THEN to_earth_point(lat, lng) END AS origin,

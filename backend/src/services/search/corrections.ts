@@ -12,12 +12,13 @@ export async function addCorrections(db: Queryable, terms: SearchTerm[]): Promis
   return terms.map((term, index) => {
     const previousTerm = terms[index - 1];
     const nextTerm = terms[index + 1];
-    // One or two letters of a town or of "golf" are too few to match, and must not empty the list.
-    const isUnfinished =
-      term.isPrefix && term.word.length <= MAX_UNFINISHED_WORD_LENGTH && requiredWords.length > 1;
+    // The last word can be the start of a town, or a course name that the catalogue lacks.
+    const isDispensable =
+      term.isPrefix &&
+      requiredWords.length > (term.word.length <= MAX_UNFINISHED_WORD_LENGTH ? 1 : 2);
     return {
       ...term,
-      isOptional: term.isOptional || isUnfinished,
+      isOptional: term.isOptional || isDispensable,
       alternatives: [
         ...term.alternatives,
         ...corrections.filter(({ typedWord }) => typedWord === term.word).map(({ words }) => words),

@@ -13,7 +13,7 @@ export interface SearchTerm {
 
 // Clubs and golfers use these interchangeably, or leave them out.
 export const GENERIC_WORDS = (
-  'and at cc club country course courses de gc golf golfclub golfklubb in links no number of ' +
+  'and at cc club country course courses de gc golf golfclub golfklubb in le links no number of ' +
   'resort the'
 ).split(' ');
 
@@ -69,7 +69,7 @@ function findSynonyms(word: string): string[] {
 
 /** `words` are already folded. */
 export function createSearchTerms(words: string[]): SearchTerm[] {
-  const terms = words.map((word, index) => {
+  return words.map((word, index) => {
     const isPrefix = index === words.length - 1;
     return {
       word,
@@ -79,6 +79,4 @@ export function createSearchTerms(words: string[]): SearchTerm[] {
       countryCode: findCountryCode(words, index),
     };
   });
-  const hasRequiredTerm = terms.some((term) => !term.isOptional);
-  return hasRequiredTerm ? terms : terms.map((term) => ({ ...term, isOptional: false }));
 }

@@ -3,6 +3,7 @@ import { GENERIC_WORDS, type SearchTerm } from './terms';
 
 // The search migration describes the lexemes that these queries match.
 const MAX_INDEXED_PREFIX_LENGTH = 3;
+const MAX_BROAD_WORD_LENGTH = 2;
 const MIN_LOCALITY_PREFIX_LENGTH = 3;
 
 // Folding removes quotes and backslashes, so a word cannot escape from its quotes.
@@ -38,25 +39,35 @@ function matchInLocality({ word, isPrefix, alternatives, countryCode }: SearchTe
   ]);
 }
 
+function listSpellings({ word, alternatives }: SearchTerm): string[] {
+  return [word, ...alternatives.flat()];
+}
+
 function matchAnywhere(term: SearchTerm): string {
   return matchAny([matchInName(term), matchInLocality(term)]);
 }
 
 export function buildTextQueries(terms: SearchTerm[]): TextQueries {
-  const requiredTerms = terms.filter((term) => !term.isOptional);
+  const specificTerms = terms.filter((term) => !term.isOptional);
+  const requiredTerms = specificTerms.length > 0 ? specificTerms : terms;
   const match = matchAll(requiredTerms.map(matchAnywhere));
   const anyInName = matchAny(requiredTerms.map(matchInName));
-  const words = terms.flatMap((term) => [term.word, ...term.alternatives.flat()]);
-  const wholeTerms = requiredTerms.map((term) => ({ ...term, isPrefix: false }));
+  const wholeWords = matchAll(
+    requiredTerms.map((term) => matchAnywhere({ ...term, isPrefix: false })),
+  );
 
   return {
     courseMatch: match,
     // Without a word of its own name, every town in California would match "california".
     placeMatch: requiredTerms.length === 1 ? anyInName : matchAll([match, anyInName]),
-    wholeWords: matchAll(wholeTerms.map(matchAnywhere)),
+    isBroad:
+      specificTerms.length <= 1 &&
+      specificTerms.every((term) => term.word.length <= MAX_BROAD_WORD_LENGTH),
+    wholeWords: specificTerms.length > 0 ? wholeWords : null,
     withOptionalWords: matchAll(terms.map(matchAnywhere)),
     allInName: matchAll(requiredTerms.map(matchInName)),
     anyInName,
-    ignoredNameWords: [...words, ...GENERIC_WORDS],
+    firstWords: terms.slice(0, 1).flatMap(listSpellings),
+    ignoredNameWords: [...terms.flatMap(listSpellings), ...GENERIC_WORDS],
   };
 }
