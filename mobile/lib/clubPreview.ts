@@ -22,3 +22,12 @@ export function openClub(club: ClubPreview): void {
   const preview = JSON.stringify(clubPreviewSchema.parse(club));
   router.push({ pathname: '/club/[id]', params: { id: club.id, preview } });
 }
+
+/** Reads the route parameter that openClub wrote. Null if it is absent or malformed. */
+export function parseClubPreview(json: string | undefined): ClubPreview | null {
+  try {
+    return clubPreviewSchema.parse(JSON.parse(json ?? ''));
+  } catch {
+    return null;
+  }
+}

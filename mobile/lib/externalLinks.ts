@@ -25,3 +25,8 @@ export function getDirectionsUrl({ lat, lng }: Coordinates): string {
     ? `https://maps.apple.com/?daddr=${destination}`
     : `https://www.google.com/maps/dir/?api=1&destination=${encodeURIComponent(destination)}`;
 }
+
+/** A pin on a map, for a recipient whose device is unknown. */
+export function getMapUrl({ lat, lng }: Coordinates): string {
+  return `https://www.google.com/maps/search/?api=1&query=${lat.toFixed(6)}%2C${lng.toFixed(6)}`;
+}

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column, Section, TextButton } from '../../components';
 import { useOrigin } from '../../lib/location';
-import { useGetSavedClubsQuery } from './clubApi';
 import { ClubRow } from './ClubRow';
+import { useSavedClubs } from './savedClubs';
 
 const INITIAL_ROW_COUNT = 3;
 const ROWS_PER_PAGE = 20;
@@ -12,7 +12,7 @@ const ROWS_PER_PAGE = 20;
 export function SavedClubsSection() {
   const { t } = useTranslation('club');
   const origin = useOrigin();
-  const clubs = useGetSavedClubsQuery().data?.clubs ?? [];
+  const clubs = useSavedClubs();
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
   if (clubs.length === 0) return null;
 

@@ -8,17 +8,9 @@ import {
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormTextField, RadioChips, Section } from '../../components';
-import { api } from '../../lib/api';
+import { FormSheet } from '../../components/FormSheet';
 import { showErrorToast, showSuccessToast } from '../../lib/toast';
-import { FormSheet } from './FormSheet';
-
-const { useSuggestCorrectionMutation } = api.injectEndpoints({
-  endpoints: (build) => ({
-    suggestCorrection: build.mutation<null, CorrectionInput>({
-      query: (body) => ({ url: '/corrections', method: 'POST', body }),
-    }),
-  }),
-});
+import { useSuggestCorrectionMutation } from './moderationApi';
 
 interface CorrectionSheetProps {
   clubId: string;

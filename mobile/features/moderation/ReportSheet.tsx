@@ -8,8 +8,8 @@ import {
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormTextField, RadioChips, Section, Text } from '../../components';
+import { FormSheet } from '../../components/FormSheet';
 import { showErrorToast, showSuccessToast } from '../../lib/toast';
-import { FormSheet } from './FormSheet';
 
 interface ReportSheetProps {
   title: string;

@@ -1,2 +1,3 @@
+export { ContentReportSheet } from './ContentReportSheet';
 export { CorrectionSheet } from './CorrectionSheet';
 export { ReportSheet } from './ReportSheet';

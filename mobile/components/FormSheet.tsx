@@ -1,5 +1,7 @@
 import { type PropsWithChildren, useState } from 'react';
-import { Button, DiscardDialog, Sheet } from '../../components';
+import { Button } from './Button';
+import { DiscardDialog } from './DiscardGuard';
+import { Sheet } from './Sheet';
 
 interface FormSheetProps extends PropsWithChildren {
   title: string;

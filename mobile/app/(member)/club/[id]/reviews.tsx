@@ -1,0 +1,1 @@
+export { ClubReviewsScreen as default } from '../../../../features/club';

@@ -1,0 +1,88 @@
+import type { ClubDetail, Facility } from '@marram/core';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import {
+  Button,
+  type ButtonProps,
+  FACILITY_ICONS,
+  Icon,
+  type IconName,
+  Row,
+  Text,
+} from '../../../components';
+import { FoldedText } from '../../../components/FoldedText';
+import { getDirectionsUrl, getPhoneUrl, openExternalUrl } from '../../../lib/externalLinks';
+import { spacing } from '../../../lib/theme';
+
+const ACCESS_ICONS = {
+  public: 'lock-open',
+  semi_private: 'time',
+  resort: 'bed',
+  private: 'lock-closed',
+  unknown: 'help-circle',
+} satisfies Record<string, IconName>;
+
+/** The actions, access, facilities and description under the club's name. */
+export function Overview({ club }: { club: ClubDetail }) {
+  const { t } = useTranslation('club');
+  const { phone, website, facilities } = club;
+  const access = club.accessType ?? 'unknown';
+  const description = club.description?.trim() ?? '';
+
+  return (
+    <>
+      <Row gap="xs" wrap>
+        <LinkButton
+          variant="tinted"
+          icon="navigate"
+          label={t('actions.directions')}
+          url={getDirectionsUrl(club)}
+        />
+        {phone !== null && (
+          <LinkButton icon="call" label={t('actions.call')} url={getPhoneUrl(phone)} />
+        )}
+        {website !== null && (
+          <LinkButton icon="globe-outline" label={t('actions.website')} url={website} />
+        )}
+      </Row>
+      <IconLabel icon={ACCESS_ICONS[access]} label={t(`visitors.${access}`)} />
+      {facilities.length > 0 && <FacilityList facilities={facilities} />}
+      {description !== '' && <FoldedText text={description} testID="club-description" />}
+    </>
+  );
+}
+
+function LinkButton({ url, ...props }: ButtonProps & { url: string }) {
+  return <Button onPress={() => openExternalUrl(url)} style={styles.action} {...props} />;
+}
+
+function FacilityList({ facilities }: { facilities: Facility[] }) {
+  const { t } = useTranslation(['club', 'common']);
+  const getName = (facility: Facility) => t(`common:facilities.${facility}`);
+  const label = t('facilities', { names: facilities.map(getName).join(', ') });
+  return (
+    <Row accessible role="group" aria-label={label} wrap style={styles.facilities}>
+      {[...new Set(facilities)].map((facility) => (
+        <IconLabel key={facility} icon={FACILITY_ICONS[facility]} label={getName(facility)} />
+      ))}
+    </Row>
+  );
+}
+
+function IconLabel({ icon, label }: { icon: IconName; label: string }) {
+  return (
+    <Row gap="xs">
+      <Icon name={icon} size={14} color="secondary" />
+      <Text variant="caption" color="secondary" style={styles.label}>
+        {label}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Tighter than a plain button, so that all three share a line at 320 points.
+  action: { flexGrow: 1, minWidth: '24%', gap: 5, paddingHorizontal: 5 },
+  facilities: { columnGap: 14, rowGap: spacing.xs },
+  label: { flexShrink: 1 },
+});
