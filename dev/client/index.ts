@@ -1,31 +1,19 @@
 import '@expo/metro-runtime';
-import { locator } from '@marram/mobile/native/locator';
 import { startApp } from '@marram/mobile/start';
-import { BrowserDatePicker } from './browser/DatePicker';
-import { browserPasskeys } from './browser/passkeys';
-import { browserPhotoPicker } from './browser/photoPicker';
-import { browserShareSheet } from './browser/shareSheet';
+import { Platform } from 'react-native';
+import type * as BrowserServices from './browser/services';
 import { devGoogleSignIn } from './googleSignIn';
-import { emulateFontScale } from './browser/fontScale';
-import { BrowserMapView } from './browser/map/BrowserMapView';
-import { browserNetworkMonitor } from './browser/networkMonitor';
-import { browserTokenStore } from './browser/tokenStore';
-import { devConfig } from './config';
+import type * as PhoneServices from './phone/services';
 
-if (devConfig.fontScale !== 1) emulateFontScale(devConfig.fontScale);
+/* eslint-disable @typescript-eslint/no-require-imports -- Each module throws if the other platform loads it. */
+const { createPlatformServices } =
+  Platform.OS === 'web'
+    ? (require('./browser/services') as typeof BrowserServices)
+    : (require('./phone/services') as typeof PhoneServices);
 
 startApp({
-  apiUrl: devConfig.apiUrl,
-  tokenStore: browserTokenStore,
+  ...createPlatformServices(),
   crashReporter: { recordError: console.error },
-  network: browserNetworkMonitor,
-  locator,
-  MapView: BrowserMapView,
-  hasSatelliteImagery: false,
-  DatePicker: BrowserDatePicker,
-  shareSheet: browserShareSheet,
-  photoPicker: browserPhotoPicker,
   googleSignIn: devGoogleSignIn,
-  passkeys: browserPasskeys,
   pushGateway: null,
 });

@@ -1,27 +1,20 @@
+import { Platform } from 'react-native';
 import type { Services } from '../lib/services';
-import { DatePicker } from './DatePicker';
-import { locator } from './locator';
-import { NativeMapView } from './map/NativeMapView';
-import { createNetworkMonitor } from './networkMonitor';
-import { photoPicker } from './photoPicker';
-import { secureTokenStore } from './secureTokenStore';
-import { shareSheet } from './shareSheet';
+import type { BuildSettings } from './buildSettings';
+import { consoleCrashReporter, createCrashlyticsReporter } from './crashReporter';
+import { createDeviceServices } from './deviceServices';
+import { createGoogleSignIn } from './googleSignIn';
+import { createPasskeys } from './passkeys';
 
-export function createNativeServices(): Services {
-  const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? 'http://localhost:4000';
+export function createNativeServices(settings: BuildSettings): Services {
+  const isIos = Platform.OS === 'ios';
+  const googleClientId = isIos ? settings.googleIosClientId : settings.googleAndroidClientId;
   return {
-    apiUrl,
-    tokenStore: secureTokenStore,
-    crashReporter: { recordError: console.error },
-    network: createNetworkMonitor(apiUrl),
-    locator,
-    MapView: NativeMapView,
-    hasSatelliteImagery: true,
-    DatePicker,
-    shareSheet,
-    photoPicker,
-    googleSignIn: null,
-    passkeys: null,
+    // Google Maps crashes the app when a map is mounted without a key.
+    ...createDeviceServices(settings.apiUrl, { hasMap: isIos || settings.hasAndroidMapsKey }),
+    crashReporter: settings.hasFirebase ? createCrashlyticsReporter() : consoleCrashReporter,
+    googleSignIn: googleClientId ? createGoogleSignIn(googleClientId, settings.appId) : null,
+    passkeys: createPasskeys(),
     pushGateway: null,
   };
 }

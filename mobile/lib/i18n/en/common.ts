@@ -36,6 +36,11 @@ export const common = {
     message: 'That link doesn’t lead anywhere in Marram.',
     action: 'Go to Explore',
   },
+  crash: {
+    title: 'That one got away',
+    message: 'Something went wrong on this screen. Everything you’ve saved is safe.',
+    action: 'Back to Marram',
+  },
   discard: {
     title: 'Discard changes?',
     message: 'What you’ve entered here hasn’t been saved.',

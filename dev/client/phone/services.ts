@@ -1,0 +1,7 @@
+import { createDeviceServices } from '@marram/mobile/native/deviceServices';
+import { devConfig } from '../config';
+
+/** For Expo Go, which has its own maps key. Passkeys need a build associated with an https domain. */
+export function createPlatformServices() {
+  return { ...createDeviceServices(devConfig.apiUrl, { hasMap: true }), passkeys: null };
+}

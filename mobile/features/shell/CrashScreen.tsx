@@ -1,0 +1,21 @@
+import type { ErrorBoundaryProps } from 'expo-router';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Column, EmptyState } from '../../components';
+import { useServices } from '../../lib/services';
+import { colors } from '../../lib/theme';
+
+/** Replaces the navigators when a screen throws while rendering. `retry` mounts them afresh. */
+export function CrashScreen({ error, retry }: ErrorBoundaryProps) {
+  const { t } = useTranslation();
+  const { crashReporter } = useServices();
+  useEffect(() => crashReporter.recordError(error), [crashReporter, error]);
+
+  return (
+    <Column fill justify="center" style={{ backgroundColor: colors.page }}>
+      <EmptyState icon="alert-circle" title={t('crash.title')} message={t('crash.message')}>
+        <Button variant="primary" label={t('crash.action')} onPress={() => void retry()} />
+      </EmptyState>
+    </Column>
+  );
+}
