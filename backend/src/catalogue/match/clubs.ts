@@ -1,6 +1,7 @@
 import { getDistanceKm } from '@marram/core';
 import { groupBy } from '../collections';
 import { compareNames, isCountryClub, isSameName, Similarity } from '../names/compare';
+import { getWording } from '../names/words';
 import { compareHoleValues, isSameCard } from '../normalize/cards';
 import { SpatialIndex } from '../spatialIndex';
 import { hasOtherContact, sharesContact } from './contacts';
@@ -39,66 +40,92 @@ class ClubSets {
     return this.sets.get(listing) ?? [];
   }
 
-  merge(a: NamedListing, b: NamedListing): void {
-    if (this.getSet(a) === this.getSet(b)) return;
-    const merged = [...this.getSet(a), ...this.getSet(b)];
+  /** Merges the two sets unless `areDistinct` holds for a member of each. */
+  merge(
+    a: NamedListing,
+    b: NamedListing,
+    areDistinct: (a: NamedListing, b: NamedListing) => boolean,
+  ): void {
+    const [setA, setB] = [this.getSet(a), this.getSet(b)];
+    if (setA === setB || setA.some((x) => setB.some((y) => areDistinct(x, y)))) return;
+    const merged = [...setA, ...setB];
     if (groupBy(merged, ({ pinnedClubId }) => pinnedClubId).size > 1) return;
     for (const listing of merged) this.sets.set(listing, merged);
   }
 }
 
+/** Nearby listings with related club names, the most convincing pairs first. */
 function findPairs(listings: readonly NamedListing[]): Pair[] {
   const index = new SpatialIndex(listings);
-  const pairs = listings.flatMap((a) =>
-    index
-      .findWithin(a, CLUB_RADIUS_KM)
-      .filter((b) => a.key < b.key)
-      .map((b) => ({
-        a,
-        b,
-        distanceKm: getDistanceKm(a, b),
-        similarity: compareNames(a.club, b.club),
-      }))
-      .filter(({ similarity }) => similarity !== Similarity.none),
-  );
-  return pairs.sort((x, y) => y.similarity - x.similarity || x.distanceKm - y.distanceKm);
+  const pairs: Pair[] = [];
+  for (const a of listings) {
+    for (const b of index.findWithin(a, CLUB_RADIUS_KM)) {
+      const similarity = a.key < b.key ? compareNames(a.club, b.club) : Similarity.none;
+      if (similarity !== Similarity.none)
+        pairs.push({ a, b, similarity, distanceKm: getDistanceKm(a, b) });
+    }
+  }
+  const getScore = ({ a, b, similarity }: Pair) => similarity + Number(a.club.text === b.club.text);
+  return pairs.sort((x, y) => getScore(y) - getScore(x) || x.distanceKm - y.distanceKm);
 }
 
-function isExactMatch({ a, b, distanceKm }: Pair): boolean {
-  if (!isSameName(a.club, b.club)) return false;
+function isExactMatch({ a, b, distanceKm, similarity }: Pair): boolean {
+  if (similarity === Similarity.subset && a.course && b.course) {
+    // "Bethpage Black" and "Black at Bethpage State Park".
+    return (
+      a.source !== b.source && isSameName(a.course, b.course) && distanceKm <= DUPLICATE_RADIUS_KM
+    );
+  }
+  if (similarity !== Similarity.same) return false;
   if (sharesContact(a, b) || isSameCard(a.card, b.card)) return true;
   const isBare = ({ club }: NamedListing) => !/golf|club|\bcc\b/i.test(club.text);
   const isSameKind = isCountryClub(a.club) === isCountryClub(b.club) || isBare(a) || isBare(b);
   return isSameKind && (distanceKm <= DUPLICATE_RADIUS_KM || Boolean(a.course ?? b.course));
 }
 
-/** A source that lists both names, at two spots or with two cards, knows them as two clubs. */
-function areListedApart(a: NamedListing, b: NamedListing, pair: Pair): boolean {
-  if (a.source !== b.source) return false;
-  if (a.source === 'editor' || pair.similarity === Similarity.sharedWord) return true;
-  if (sharesContact(a, b) && (a.course ?? b.course)) return false;
-  if (isSameCard(a.card, b.card)) return false;
-  const hasOtherCard =
-    compareHoleValues(a.card.pars, b.card.pars).differentCount > MAX_PAR_DIFFERENCES;
-  return pair.distanceKm > SAME_SPOT_RADIUS_KM || hasOtherContact(a, b) || hasOtherCard;
+function isLooseMatch({ a, b, distanceKm, similarity }: Pair): boolean {
+  return (
+    distanceKm <= LOOSE_MATCH_RADII_KM[similarity] &&
+    a.source !== 'database' &&
+    b.source !== 'database'
+  );
 }
 
-function isLooseMatch(pair: Pair, sets: ClubSets): boolean {
-  if (pair.distanceKm > LOOSE_MATCH_RADII_KM[pair.similarity]) return false;
-  if (pair.a.source === 'database' || pair.b.source === 'database') return false;
-  return !sets
-    .getSet(pair.a)
-    .some((a) => sets.getSet(pair.b).some((b) => areListedApart(a, b, pair)));
+/** Kiawah Island Club and Kiawah Island Golf Resort: one source, two wordings, two websites. */
+function hasOtherOwner(a: NamedListing, b: NamedListing): boolean {
+  return (
+    a.source === b.source &&
+    hasOtherContact(a, b) &&
+    getWording(a.club.text) !== getWording(b.club.text) &&
+    Boolean(a.course ?? b.course) &&
+    !isSameCard(a.card, b.card)
+  );
+}
+
+/** A source that lists both names, at two spots or with two cards, knows them as two clubs. */
+function areListedApart(
+  a: NamedListing,
+  b: NamedListing,
+  { similarity, distanceKm }: Pair,
+): boolean {
+  if (a.source !== b.source) return false;
+  if (a.source === 'editor' || similarity === Similarity.sharedWord) return true;
+  if (isSameCard(a.card, b.card) || (sharesContact(a, b) && (a.course ?? b.course))) return false;
+  const { differentCount } = compareHoleValues(a.card.pars, b.card.pars);
+  const radiusKm = similarity === Similarity.same ? 2 * SAME_SPOT_RADIUS_KM : SAME_SPOT_RADIUS_KM;
+  return distanceKm > radiusKm || hasOtherContact(a, b) || differentCount > MAX_PAR_DIFFERENCES;
 }
 
 /** Groups the listings by club. Names decide, within a distance; distance alone never does. */
 export function groupByClub(listings: readonly NamedListing[]): ListingGroup[] {
   const sets = new ClubSets(listings);
   const pairs = findPairs(listings);
-  for (const pair of pairs) if (isExactMatch(pair)) sets.merge(pair.a, pair.b);
-  for (const pair of pairs) if (isLooseMatch(pair, sets)) sets.merge(pair.a, pair.b);
+  for (const { a, b } of pairs.filter(isExactMatch)) sets.merge(a, b, hasOtherOwner);
+  for (const pair of pairs.filter(isLooseMatch)) {
+    sets.merge(pair.a, pair.b, (a, b) => areListedApart(a, b, pair));
+  }
   for (const [first, ...others] of groupBy(listings, ({ pinnedClubId }) => pinnedClubId).values()) {
-    for (const other of others) sets.merge(first, other);
+    for (const other of others) sets.merge(first, other, () => false);
   }
   return [...groupBy(listings, (listing) => sets.getSet(listing)).values()];
 }

@@ -1,8 +1,9 @@
 import { createNote, type Listing, type Note } from '../model';
+import { isLayoutName } from '../names/split';
 import { groupByClub } from './clubs';
 import { groupByCourse } from './courses';
 import { findMedoid, mergeCourse, selectName, selectPosition } from './merge';
-import type { Club, ListingGroup, Pins } from './model';
+import type { Club, ListingGroup, NamedListing, Pins } from './model';
 import { resolveNameParts } from './nameParts';
 import { linkNines } from './nines';
 
@@ -19,11 +20,18 @@ function mergeClub(listings: ListingGroup, notes: Note[]): Club {
   };
 }
 
+/** "Par 3 Course", or holes tagged "Black", when no rule found their club. */
+function lacksClub({ club, card, details, source }: NamedListing): boolean {
+  const isBare = source === 'osm' && card.pars.length === 0 && !details.website;
+  return !club.text || (isBare && isLayoutName(club.text) && !/golf (?!course)/i.test(club.text));
+}
+
 /** Turns listings, in order of precedence, into clubs and their courses. */
 export function matchListings(listings: readonly (Listing & Pins)[], notes: Note[]): Club[] {
-  const named = resolveNameParts(listings);
-  for (const listing of named.filter(({ club }) => !club.text)) {
-    notes.push(createNote('Holes set aside: no course of that name nearby', listing));
-  }
-  return groupByClub(named.filter(({ club }) => club.text)).map((group) => mergeClub(group, notes));
+  const named = resolveNameParts(listings).filter((listing) => {
+    if (!lacksClub(listing)) return true;
+    notes.push(createNote('Row set aside: a course of no known club', listing));
+    return false;
+  });
+  return groupByClub(named).map((group) => mergeClub(group, notes));
 }

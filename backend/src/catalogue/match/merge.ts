@@ -3,7 +3,13 @@ import { findBest, groupBy, isPresent, sumValues } from '../collections';
 import { type Card, createNote, type Listing, type Note } from '../model';
 import { createName, type Name } from '../names/compare';
 import { restoreSpelling } from '../names/spelling';
-import { countKnown, fillGaps, hasConflict, hasDuplicates } from '../normalize/cards';
+import {
+  countKnown,
+  fillGaps,
+  fitsHoleLines,
+  hasConflict,
+  hasDuplicates,
+} from '../normalize/cards';
 import { type Course, getSourceCodes, type ListingGroup, type NamedListing } from './model';
 
 /** The point with the least total distance to the others. */
@@ -73,7 +79,7 @@ function fillCard(card: Card, fallback: Card): Card | null {
 }
 
 /** Each card in turn fills the gaps of those before it, unless it contradicts them. */
-function mergeCards(listings: readonly Listing[], notes: Note[]): Card {
+function mergeCards(listings: readonly Listing[], lines: Course['lines'], notes: Note[]): Card {
   const getCompleteness = ({ card }: Listing) =>
     countKnown(card.pars) + countKnown(card.strokeIndexes);
   const ordered = [...groupBy(listings, ({ source }) => source)].flatMap(([source, group]) =>
@@ -83,12 +89,17 @@ function mergeCards(listings: readonly Listing[], notes: Note[]): Card {
   );
   let card: Card = { pars: [], strokeIndexes: [] };
   for (const listing of ordered) {
+    if (!listing.teeSet && !fitsHoleLines(listing.card, lines)) {
+      notes.push(createNote('Card set aside: its pars do not fit the mapped holes', listing));
+      continue;
+    }
     const filled = fillCard(card, listing.card);
     if (filled) card = isComplete(filled) ? { ...filled, par: sumValues(filled.pars) } : filled;
     else if (!listing.teeSet)
       notes.push(createNote('Card set aside: it contradicts a better one', listing));
   }
-  return card;
+  const isFullyMapped = lines.length === 18 && countKnown(lines) === 18;
+  return isFullyMapped ? { ...card, holeCount: card.holeCount ?? 18 } : card;
 }
 
 /** The course's own card is that of a men's tee with every hole, if there is one. */
@@ -112,7 +123,7 @@ export function mergeCourse(listings: ListingGroup, notes: Note[]): Course {
     listings,
     name: name ? createName(name) : null,
     ...selectPosition(listings),
-    card: mergeCards(sourceListings, notes),
+    card: mergeCards(sourceListings, mapped?.lines ?? [], notes),
     teeSets: [...teeSetVersions.values()].map(([latest]) => latest),
     lines: mapped?.lines ?? [],
     shapes: mapped?.shapes ?? [],

@@ -4,14 +4,14 @@ import type { Listing } from '../model';
 import { createName, isSameName, type Name } from '../names/compare';
 import { hasCourseSuffix, isLayoutName, type NameSplit, splitName } from '../names/split';
 import { foldText, getSignificantWords } from '../names/words';
-import { getWebsiteHost } from '../normalize/contacts';
+import { getPhoneKey, getWebsiteHost } from '../normalize/contacts';
 import { SpatialIndex } from '../spatialIndex';
 import { hasOtherContact, sharesContact } from './contacts';
 import type { NamedListing, Pins } from './model';
 
 export const CLUB_RADIUS_KM = 5;
 const COURSE_RADIUS_KM = 2;
-const PHONE_KEY_LENGTH = 8;
+const MAX_COURSE_WORDS = 3;
 
 type Parts = Pick<NamedListing, 'club' | 'course'>;
 type Rule = (listing: NamedListing, neighbors: NamedListing[]) => Parts | undefined;
@@ -46,7 +46,7 @@ function toNamedListing(listing: Listing & Pins, split: NameSplit | null): Named
     fullName,
     club: split ? createName(split.club) : fullName,
     course: hasCourse ? createName(split.course) : null,
-    phoneKey: details.phone?.replace(/\D/g, '').slice(-PHONE_KEY_LENGTH) || undefined,
+    phoneKey: getPhoneKey(details.phone),
     websiteHost: getWebsiteHost(details.website),
   };
 }
@@ -58,7 +58,9 @@ function confirmsSplit(listing: NamedListing, neighbor: NamedListing): boolean {
   }
   if (sharesContact(listing, neighbor)) return true;
   if (hasOtherContact(listing, neighbor)) return false;
-  return listing.name.startsWith(listing.club.text) || neighbor.club.text === listing.club.text;
+  if (!listing.name.startsWith(listing.club.text)) return neighbor.club.text === listing.club.text;
+  // Beside the bare club name, "Cerbat Cliffs Golf Course (Kingman Municipal)" is another name of it.
+  return neighbor.course !== null || isLayoutName(listing.course?.text ?? '');
 }
 
 /** "Osprey Point Golf Course" beside "Osprey Point at Kiawah Island Golf Resort". */
@@ -147,9 +149,9 @@ const joinByContact: Rule = (listing, neighbors) => {
     (neighbor) =>
       sharesContact(listing, neighbor) && (neighbor.course ?? !namesCourseOnly(neighbor)),
   );
-  return parent && namesCourseOnly(listing) && !isSameName(listing.fullName, parent.club)
-    ? { club: parent.club, course: listing.fullName }
-    : undefined;
+  if (!parent || isSameName(listing.fullName, parent.club)) return undefined;
+  const isCourse = namesCourseOnly(listing) && listing.fullName.words.length <= MAX_COURSE_WORDS;
+  return isCourse ? { club: parent.club, course: listing.fullName } : undefined;
 };
 
 // The first rule runs again last, to spread the splits that the others found.

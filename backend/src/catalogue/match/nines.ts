@@ -23,15 +23,18 @@ function getTokens({ name }: Course): string[] {
   return text.split(/ (?:&|and|to) |[ /-]+/i).filter(Boolean);
 }
 
-/** Omits a site that precedes every pair: "Arlington Red White", "Arlington White Blue". */
+/** Omits a site that precedes three or more pairs: "Arlington Red White", "Arlington White Blue". */
 function getPairTokens(course: Course, courses: readonly Course[]): string[] {
-  const tokens = getTokens(course);
-  const siteCourses = courses
-    .map(getTokens)
-    .filter((other) => other.length > 2 && other[0] === tokens[0]);
-  return siteCourses.length > 2 && new Set(siteCourses.map((other) => other[1])).size > 1
-    ? tokens.slice(1)
-    : tokens;
+  let tokens = getTokens(course);
+  let siblings = courses.map(getTokens);
+  for (;;) {
+    const [firstToken] = tokens;
+    siblings = siblings
+      .filter((other) => other.length > 2 && other[0] === firstToken)
+      .map((other) => other.slice(1));
+    if (siblings.length < 3) return tokens;
+    tokens = tokens.slice(1);
+  }
 }
 
 /** Every way to read "Coyote Run Eldorado" as two nines. */
@@ -70,23 +73,24 @@ function scoreReading(reading: [Half, Half], halves: readonly Half[]): number {
   return sumValues((bothRecur ? reading : confirmedHalves).map(({ name }) => name.text.length));
 }
 
-function createNine(halves: readonly Half[], { course, name }: Half): Course {
-  const pars = halves.reduce<Card['pars']>(
-    (joined, { card }) => (hasConflict(joined, card.pars) ? joined : fillGaps(joined, card.pars)),
-    [],
-  );
-  const consistentHalves = halves.filter(({ card }) => !hasConflict(pars, card.pars));
+function createNine({ course, name }: Half, halves: readonly Half[], blank?: Course): Course {
+  const cards = halves.map(({ card }) => card);
+  const isConsistent = cards.every((a) => cards.every((b) => !hasConflict(a.pars, b.pars)));
+  const usableCards = isConsistent ? cards : [];
+  const pars = usableCards.map((card) => card.pars).reduce(fillGaps, []);
+  // A nine has odd indexes when it is played first, and even ones when second.
   const [indexed] = findBest(
-    consistentHalves,
-    ({ card }) => countKnown(card.strokeIndexes) + Number(card.strokeIndexes.includes(1)) / 2,
+    usableCards,
+    ({ strokeIndexes }) => 2 * countKnown(strokeIndexes) + Number(strokeIndexes.includes(1)),
   );
+  const halfKeys = halves.flatMap((half) => half.course.keys.map((key) => `${key}:${name.key}`));
   return {
-    keys: halves.flatMap((half) => half.course.keys.map((key) => `${key}:nine:${name.key}`)),
-    listings: [],
+    keys: [...halfKeys, ...(blank?.keys ?? [])],
+    listings: blank?.listings ?? [],
     name,
     lat: course.lat,
     lng: course.lng,
-    card: createCard(9, pars, indexed?.card.strokeIndexes ?? []),
+    card: createCard(9, pars, indexed?.strokeIndexes ?? []),
     teeSets: [],
     lines: [],
     shapes: [],
@@ -123,27 +127,39 @@ export function linkNines(courses: Course[], notes: Note[]): Course[] {
       .slice(0, 1),
   );
 
+  const halves = pairs.flat();
+  const findHalves = (name: Name | null) =>
+    halves.filter((half) => name && isSameName(name, half.name));
+  // A course that has a nine's name and no card is that nine.
+  const blankNines = courses.filter(
+    ({ name, card }) => !card.holeCount && findHalves(name).length > 0,
+  );
+
   function findOrCreateNine(half: Half): Course {
-    const hasSameName = ({ name }: { name: Name | null }) => name && isSameName(name, half.name);
-    const nine = nines.find(hasSameName) ?? createNine(pairs.flat().filter(hasSameName), half);
+    const hasSameName = ({ name }: Course) => name && isSameName(name, half.name);
+    const nine =
+      nines.find(hasSameName) ??
+      createNine(half, findHalves(half.name), blankNines.find(hasSameName));
     nines.push(nine);
     return nine;
   }
 
-  const linkedCourses = courses.map((course): Course => {
-    const pair = pairs.find(([half]) => half.course === course);
-    if (!pair) return course;
-    const pairNines: [Course, Course] = [findOrCreateNine(pair[0]), findOrCreateNine(pair[1])];
-    const name =
-      course.teeSets.length > 0
-        ? course.name
-        : createName(pair.map((half) => half.name.text).join(' / '));
-    return {
-      ...course,
-      name,
-      nines: pairNines,
-      card: reconcileWithNines(course, pairNines, notes),
-    };
-  });
+  const linkedCourses = courses
+    .filter((course) => !blankNines.includes(course))
+    .map((course): Course => {
+      const pair = pairs.find(([half]) => half.course === course);
+      if (!pair) return course;
+      const pairNines: [Course, Course] = [findOrCreateNine(pair[0]), findOrCreateNine(pair[1])];
+      const name =
+        course.teeSets.length > 0
+          ? course.name
+          : createName(pair.map((half) => half.name.text).join(' / '));
+      return {
+        ...course,
+        name,
+        nines: pairNines,
+        card: reconcileWithNines(course, pairNines, notes),
+      };
+    });
   return [...new Set([...linkedCourses, ...nines])];
 }

@@ -1,21 +1,20 @@
-import { foldText, splitWords } from './words';
+import { foldText, getWording } from './words';
 
 const ACRONYM_PATTERN =
   /\b(Tpc|Pga|Lpga|Rtj|Rv|Afb|Nas|Usa|Ymca|Vfw|Jw|Mgm|Gc|Cc|[B-DF-HJ-NP-TV-Z]su|Ii|Iii|Iv|Vi|Vii)\b/g;
 const AMENITY =
-  'Country|Tennis|Racquet|Swim|Yacht|Beach|Athletic|Social|Fish|Hunt|Polo|Ski|Lake|River';
+  'Country|Tennis|Racquet|Swim|Yacht|Beach|Athletic|Social|Fish|Hunt|Polo|Ski|Lake|River|Conference|Family';
 
-// OpenGolfAPI capitalises every word and drops punctuation. Each pair is a pattern and its repair.
-const REPAIRS: [RegExp, string][] = [
+// OpenGolfAPI drops punctuation. Each pair is a pattern and its repair.
+const PUNCTUATION_REPAIRS: [RegExp, string][] = [
   [/(?<=[a-z]{2})tm\b/g, ''],
-  [/^(.+ At )?(.+?),? The$/, '$1The $2'],
+  [/^((?!(?:Golf |Country )?Club|Links).+ At )?(.+?),? The$/, '$1The $2'],
   [/(?<=[a-z]{2}) S\b(?!\.)/g, "'s"],
   [/\b(No|St|Mt|Ft|Dr|Jr) (?=\w)/g, '$1. '],
-  [new RegExp(`\\b(Golf|Yacht|Resort|Inn) (?=(${AMENITY}) (Club|Resort|Center)\\b)`, 'g'), '$1 & '],
-  [
-    /\b(Golf) (?=Tennis\b)|\b(Resort|Club) (?=(Spa|Casino|Lodge)\b)|\b(Inn) (?=Club\b)/g,
-    '$1$2$4 & ',
-  ],
+  [new RegExp(`\\b(Golf|Yacht|Resort) (?=(${AMENITY}) (Club|Resort|Center)\\b)`), '$1 & '],
+  [/\b(Resort|Club) (?=(Spa|Casino|Lodge|Hotel|Conference Center)\b)/g, '$1 & '],
+  [/\b(Inn|Resort|Hotel) (?=(Golf |Country )Club\b)|\b(Inn) (?=Club\b)/, '$1$3 & '],
+  [/\b(Golf(?= Tennis)|Pitch(?= Putt)) /, '$1 & '],
 ];
 
 /** Removes marks that are no part of a name. */
@@ -31,17 +30,19 @@ export function tidyName(text: string): string {
     .trim();
 }
 
-export function repairCapitalizedName(text: string): string {
-  return REPAIRS.reduce((name, [pattern, repair]) => name.replace(pattern, repair), text)
+/** For a source that capitalises every word alike. */
+export function repairCapitalization(text: string): string {
+  return text
     .replace(ACRONYM_PATTERN, (acronym) => acronym.toUpperCase())
     .replace(/\bMc([a-z])/g, (_, letter: string) => `Mc${letter.toUpperCase()}`)
     .replace(/ (At|And|(Of|On|In|By)( The)?)(?= )/g, (words) => words.toLowerCase());
 }
 
-function getLetters(text: string): string {
-  return splitWords(text)
-    .filter((word) => word !== 'and')
-    .join('');
+export function repairPunctuation(text: string): string {
+  return PUNCTUATION_REPAIRS.reduce(
+    (name, [pattern, repair]) => name.replace(pattern, repair),
+    text,
+  );
 }
 
 /** Takes the punctuation, accents and inner capitals that `text` lacks from other spellings of it. */
@@ -49,7 +50,7 @@ export function restoreSpelling(text: string, references: readonly string[]): st
   const usableReferences = references.filter((reference) => /^\P{Ll}.*\p{Ll}/u.test(reference));
   const hasMarks = (spelling: string) => /[^\w\s.,()]|[a-z][A-Z]| and /.test(spelling);
   const richerText = usableReferences.find(
-    (reference) => hasMarks(reference) && getLetters(reference) === getLetters(text),
+    (reference) => hasMarks(reference) && getWording(reference) === getWording(text),
   );
   if (richerText) return richerText;
 

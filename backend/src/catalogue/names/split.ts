@@ -25,7 +25,9 @@ export function hasCourseSuffix(text: string): boolean {
 /** "Old Course", "North", "Par 3". */
 export function isLayoutName(text: string): boolean {
   const words = getSignificantWords(text);
-  return words.length > 0 && words.every(isLayoutWord) && !/club/i.test(text);
+  // Plurals are names: "The Greens", "Olds Golf Course".
+  const hasPlural = /(?<!hole|nine|course|link)s\b/i.test(text);
+  return words.length > 0 && words.every(isLayoutWord) && !hasPlural && !/club|\bgc\b/i.test(text);
 }
 
 /** "Merion Golf Club (East)", "Angel Park Golf Club - Palm". */
@@ -42,7 +44,9 @@ function splitAtPunctuation(text: string): NameSplit | null {
 function splitAtPreposition(text: string): NameSplit | null {
   const [, course, club] = /^(.+?) at (.+)$/i.exec(text) ?? [];
   if (!course || !club || /\bclub$|^(the )?(golf|(golf )?courses?)$/i.test(course)) return null;
-  const namesClub = CLUB_ENDING_PATTERN.test(club) && !/\b(golf|links)\b/i.test(course);
+  // "The Cliffs at Glassy Golf Course" and "Harbour Town Golf Links at Sea Pines Resort" can stand alone.
+  const canStandAlone = /^the |\b(golf|links)\b/i.test(course) && !hasCourseSuffix(course);
+  const namesClub = CLUB_ENDING_PATTERN.test(club) && !canStandAlone;
   return { club, course, isCertain: namesClub || isLayoutName(course) };
 }
 

@@ -13,15 +13,17 @@ const GENERIC_WORDS = createWordSet(`
 export const UNSPACED_CLUB_PATTERN =
   /(?:ゴルフ|カントリー|カンツリー)・?(?:倶楽部|クラブ|コース|リゾート|場)?|(?:골프|컨트리) ?(?:클럽|코스|장)|高[尔爾]夫(?:球)?(?:俱乐部|俱樂部|[场場会會])?|(?<=[\u3040-\ud7af])(?:cc|gc)/giu;
 
+const AMENITY_PATTERN = /(?<=golf) (&|and) \w+(?= (club|resort))/i;
+
 /** Words that name a layout within a club, and never a club by themselves. */
 export const LAYOUT_WORDS = createWordSet(`
   north south east west upper lower old new front back main
   black red blue white green gold yellow silver
-  championship executive regulation short academy par hole`);
+  championship executive regulation short academy par hole pitch putt loch kurzplatz`);
 
 /** Too frequent in club names for one of them to show that two names are related. */
 export const COMMON_WORDS = createWordSet(`
-  park hill creek valley lake ridge river mountain oak pine spring bay run meadow ranch island eagle
+  park hill creek valley lake ridge river oak pine spring bay run meadow ranch island eagle
   point city wood beach village trail view rock canyon glen county state forest municipal national
   public royal st mt ft san santa los las`);
 
@@ -29,6 +31,7 @@ const SYNONYMS = new Map(
   Object.entries({
     saint: 'st',
     mount: 'mt',
+    mountain: 'mt',
     fort: 'ft',
     muni: 'municipal',
     pointe: 'point',
@@ -63,15 +66,18 @@ export function splitWords(text: string): string[] {
 
 /** The words that identify a name, each in one canonical spelling and without a plural "s". */
 export function getSignificantWords(text: string): string[] {
-  return splitWords(text)
+  return splitWords(text.replace(AMENITY_PATTERN, ''))
     .filter((word) => !GENERIC_WORDS.has(word))
     .map((word) => SYNONYMS.get(word) ?? word.replace(/^mac/, 'mc').replace(/(?<=...)s$/, ''));
 }
 
-export function isNumber(word: string): boolean {
-  return /^\d+$/.test(word);
+/** Equal for names that differ only in punctuation, spacing, "the" and "and". */
+export function getWording(text: string): string {
+  return splitWords(text)
+    .filter((word) => word !== 'the' && word !== 'and')
+    .join('');
 }
 
 export function isLayoutWord(word: string): boolean {
-  return LAYOUT_WORDS.has(word) || isNumber(word);
+  return LAYOUT_WORDS.has(word) || /^\d{1,2}$/.test(word);
 }

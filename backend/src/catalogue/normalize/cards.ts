@@ -1,8 +1,12 @@
+import { getDistanceKm, type Position, toCoordinates } from '@marram/core';
 import { isPresent, sumValues } from '../collections';
 import { type Card, createNote, type HoleValues, type Listing, type Note } from '../model';
 
 const MAX_HOLE_COUNT = 36;
 const STANDARD_HOLE_COUNTS = [9, 18];
+const MAX_PAR_3_METRES = 260;
+const MIN_METRES_PER_FULL_SHOT = 95;
+const MAX_MISFIT_COUNT = 2;
 
 export function countKnown(values: readonly unknown[]): number {
   return values.filter(isPresent).length;
@@ -72,6 +76,24 @@ function isPlausibleLength({ holeCount, par, lengthYards }: Card): boolean {
     lengthYards >= 30 * holeCount + 140 * extraStrokes &&
     lengthYards <= 260 * holeCount + 230 * extraStrokes
   );
+}
+
+function getLineMetres(line: readonly Position[]): number {
+  const points = line.map(toCoordinates);
+  return (
+    1000 * sumValues(points.map((point, index) => getDistanceKm(point, points[index - 1] ?? point)))
+  );
+}
+
+/** False if several holes are mapped far too long or too short for their pars. */
+export function fitsHoleLines({ pars }: Card, lines: HoleValues<Position[]>): boolean {
+  const misfits = lines.filter((line, index) => {
+    const par = pars[index];
+    if (!line || !par) return false;
+    const metres = getLineMetres(line);
+    return par === 3 ? metres > MAX_PAR_3_METRES : metres < MIN_METRES_PER_FULL_SHOT * (par - 2);
+  });
+  return misfits.length <= MAX_MISFIT_COUNT;
 }
 
 /** The listing's card without the parts that cannot be true. */

@@ -19,8 +19,13 @@ export function normalizeUrl(text: string | undefined): string | undefined {
 
 /** The host that identifies a club's own website. */
 export function getWebsiteHost(url: string | undefined): string | undefined {
-  const host = url && new URL(url).hostname.replace(/^www\./, '');
+  const host = url?.match(/^https?:\/\/(?:www\.)?([^/?#]+)/)?.[1]?.toLowerCase();
   return host && !SHARED_HOST_PATTERN.test(host) ? host : undefined;
+}
+
+/** The last digits, which are equal however a number is written. */
+export function getPhoneKey(phone: string | undefined): string | undefined {
+  return phone?.replace(/\D/g, '').slice(-9) || undefined;
 }
 
 /** The number in international format, if the numbering plan has it. */

@@ -1,74 +1,130 @@
 import { getDistanceKm } from '@marram/core';
 import { groupBy } from '../collections';
-import { type Card, createNote, EMPTY_CARD, type Listing, type Note } from '../model';
+import { createNote, EMPTY_CARD, type Listing, type Note } from '../model';
+import { compareNames, createName, Similarity } from '../names/compare';
+import { splitName } from '../names/split';
 import { COMMON_WORDS, getSignificantWords } from '../names/words';
 import { countKnown, isSameCard } from './cards';
+import { getPhoneKey, getWebsiteHost } from './contacts';
+
+// OpenGolfAPI attached cards, contacts and positions to its rows by similar names, so many of them
+// stand at several clubs.
 
 const MAX_CLUB_SPAN_KM = 25;
+const MAX_COURSE_SPAN_KM = 1;
+const SAME_POINT_KM = 0.01;
+const MAX_COURSES_WITH_SAME_INDEXES = 8;
 
-/** One text for each complete nine, so that a card with a gap still meets its copies. */
-function getFingerprints({ pars, strokeIndexes }: Card): string[] {
-  return [0, 9]
-    .map((start) => [...pars.slice(start, start + 9), ...strokeIndexes.slice(start, start + 9)])
-    .filter((values) => countKnown(values) === 18)
-    .map((values) => values.join());
+interface CopyRule {
+  reason: string;
+  /** Listings that share one of these values are twins. */
+  getValues(listing: Listing): (string | undefined)[];
+  isCopy(listing: Listing, twins: Listing[]): boolean;
+  /** Null sets the whole listing aside. */
+  repair(listing: Listing): Listing | null;
 }
 
-/** The listings that have the same value as a listing too far away to be of the same club. */
-function findDistantTwins(listings: readonly Listing[], getValues: (listing: Listing) => string[]) {
-  const entries = listings.flatMap((listing) =>
-    getValues(listing).map((value) => ({ listing, value })),
-  );
-  const twins = new Map<Listing, Listing[]>();
-  for (const group of groupBy(entries, ({ value }) => value).values()) {
-    const members = group.map(({ listing }) => listing);
-    for (const listing of members.length > 1 ? members : []) {
-      const distant = members.filter((other) => getDistanceKm(listing, other) > MAX_CLUB_SPAN_KM);
-      if (distant.length > 0) twins.set(listing, [...(twins.get(listing) ?? []), ...distant]);
-    }
-  }
-  return twins;
+/** A row without an osm_id brought its own data, and keeps it against the rows that have one. */
+function canBeCopyOf(listing: Listing, twin: Listing): boolean {
+  return Boolean(listing.osmId) || !twin.osmId;
 }
 
-function isNamedInWebsite({ name, details }: Listing): boolean {
-  const url = details.website?.toLowerCase() ?? '';
-  return getSignificantWords(name).some(
-    (word) => word.length > 2 && !COMMON_WORDS.has(word) && url.includes(word),
+function isDistantOwner(listing: Listing, twin: Listing): boolean {
+  return canBeCopyOf(listing, twin) && getDistanceKm(listing, twin) > MAX_CLUB_SPAN_KM;
+}
+
+function hasOtherName(a: Listing, b: Listing): boolean {
+  return (
+    a.name !== b.name && compareNames(createName(a.name), createName(b.name)) < Similarity.subset
   );
 }
 
-/**
- * OpenGolfAPI joined cards and contacts to its OpenStreetMap rows by similar names, so many stand at
- * several clubs. A row without an osm_id brought its own, and keeps them against the joined rows.
- */
+function isOtherCourse(a: Listing, b: Listing): boolean {
+  const distanceKm = getDistanceKm(a, b);
+  if (distanceKm > MAX_CLUB_SPAN_KM) return true;
+  return (
+    hasOtherName(a, b) &&
+    (distanceKm > MAX_COURSE_SPAN_KM || Boolean(splitName(a.name) && splitName(b.name)))
+  );
+}
+
+function countNameWordsIn(text: string | undefined, { name }: Listing): number {
+  const words = getSignificantWords(name).filter(
+    (word) => word.length > 2 && !COMMON_WORDS.has(word),
+  );
+  return words.filter((word) => text?.toLowerCase().includes(word)).length;
+}
+
+const COPY_RULES: CopyRule[] = [
+  {
+    reason: 'Row set aside: it has the position and website of another club',
+    getValues: ({ details }) => [getWebsiteHost(details.website)],
+    isCopy: (listing, twins) =>
+      twins.some(
+        (twin) =>
+          getDistanceKm(listing, twin) <= SAME_POINT_KM &&
+          hasOtherName(listing, twin) &&
+          countNameWordsIn(getWebsiteHost(twin.details.website), twin) > 0,
+      ) && countNameWordsIn(listing.details.website, listing) === 0,
+    repair: () => null,
+  },
+  {
+    reason: 'Stroke indexes set aside: a placeholder that many courses have',
+    getValues: ({ card }) =>
+      countKnown(card.strokeIndexes) >= 9 ? [card.strokeIndexes.join()] : [],
+    isCopy: (_, twins) =>
+      new Set(twins.map(({ card }) => card.pars.join())).size > MAX_COURSES_WITH_SAME_INDEXES,
+    repair: (listing) => ({ ...listing, card: { ...listing.card, strokeIndexes: [] } }),
+  },
+  {
+    reason: 'Card set aside: another course has the same one',
+    // One value for each complete nine, so that a card with a gap still meets its copies.
+    getValues: ({ card: { pars, strokeIndexes } }) =>
+      [0, 9]
+        .map((start) => [...pars.slice(start, start + 9), ...strokeIndexes.slice(start, start + 9)])
+        .filter((values) => countKnown(values) === 18)
+        .map((values) => values.join()),
+    isCopy: (listing, twins) =>
+      twins.some(
+        (twin) =>
+          canBeCopyOf(listing, twin) &&
+          isSameCard(listing.card, twin.card) &&
+          isOtherCourse(listing, twin),
+      ),
+    repair: (listing) => ({ ...listing, card: EMPTY_CARD }),
+  },
+  {
+    reason: 'Phone number set aside: a distant club has the same one',
+    getValues: ({ details }) => [getPhoneKey(details.phone)],
+    isCopy: (listing, twins) => twins.some((twin) => isDistantOwner(listing, twin)),
+    repair: (listing) => ({ ...listing, details: { ...listing.details, phone: undefined } }),
+  },
+  {
+    reason: 'Website set aside: a distant club has the same one',
+    getValues: ({ details }) => [details.website],
+    isCopy: (listing, twins) =>
+      twins.some((twin) => isDistantOwner(listing, twin)) &&
+      countNameWordsIn(listing.details.website, listing) === 0,
+    repair: (listing) => ({ ...listing, details: { ...listing.details, website: undefined } }),
+  },
+];
+
+function applyRule(listings: Listing[], rule: CopyRule, notes: Note[]): Listing[] {
+  const entries = listings
+    .filter(({ source }) => source === 'opengolfapi')
+    .flatMap((listing) => rule.getValues(listing).map((value) => ({ listing, value })));
+  const copies = new Set(
+    [...groupBy(entries, ({ value }) => value).values()]
+      .filter((group) => group.length > 1)
+      .map((group) => group.map(({ listing }) => listing))
+      .flatMap((twins) => twins.filter((listing) => rule.isCopy(listing, twins))),
+  );
+  for (const listing of copies) notes.push(createNote(rule.reason, listing));
+  return listings.flatMap((listing) =>
+    copies.has(listing) ? (rule.repair(listing) ?? []) : listing,
+  );
+}
+
 export function removeCopies(listings: Listing[], notes: Note[]): Listing[] {
-  const rows = listings.filter(({ source }) => source === 'opengolfapi');
-  const cardTwins = findDistantTwins(rows, ({ card }) => getFingerprints(card));
-  const phoneTwins = findDistantTwins(rows, ({ details: { phone } }) =>
-    phone ? [phone.replace(/\D/g, '').slice(-10)] : [],
-  );
-  const websiteTwins = findDistantTwins(rows, ({ details: { website } }) =>
-    website ? [website] : [],
-  );
-
-  return listings.map((listing) => {
-    const outranksListing = (twin: Listing) => Boolean(listing.osmId) || !twin.osmId;
-    const hasCopiedCard = cardTwins
-      .get(listing)
-      ?.some((twin) => isSameCard(listing.card, twin.card) && outranksListing(twin));
-    let { card, details } = listing;
-    if (hasCopiedCard) {
-      notes.push(createNote('Card set aside: a distant course has the same one', listing));
-      card = EMPTY_CARD;
-    }
-    if (phoneTwins.get(listing)?.some(outranksListing)) {
-      notes.push(createNote('Phone number set aside: a distant club has the same one', listing));
-      details = { ...details, phone: undefined };
-    }
-    if (websiteTwins.get(listing)?.some(outranksListing) && !isNamedInWebsite(listing)) {
-      notes.push(createNote('Website set aside: a distant club has the same one', listing));
-      details = { ...details, website: undefined };
-    }
-    return { ...listing, card, details };
-  });
+  return COPY_RULES.reduce((remaining, rule) => applyRule(remaining, rule, notes), listings);
 }

@@ -10,6 +10,8 @@ export const TOWN_RADIUS_KM = 30;
 const SEARCH_RADII_KM = [6, 20, 60, 300];
 const MIN_NEIGHBOR_COUNT = 3;
 const MAX_TOWN_DISTANCE_KM = 60;
+const VILLAGE_POPULATION = 300;
+const ABROAD_WEIGHT = 0.2;
 
 interface Address {
   town?: string;
@@ -67,7 +69,7 @@ export class Gazetteer {
   locate(position: Coordinates, address: Address): Locality & { timeZone: string } {
     const nearbyPlaces = this.findNearby(position);
     const place =
-      this.findStatedPlace(position, address) ?? selectTown(position, nearbyPlaces, address);
+      this.findStatedPlace(position, address) ?? this.selectTown(position, nearbyPlaces, address);
     const timeZone = this.selectTimeZone(
       position,
       nearbyPlaces.filter(({ country }) => country === place?.country),
@@ -83,13 +85,27 @@ export class Gazetteer {
 
   /** The town or postcode of `address`, if it lies near `position`. */
   findStatedPlace(position: Coordinates, address: Address): Place | undefined {
-    const [town] = findBest(
-      this.findByName(address.town),
-      (place) => -getDistanceKm(position, place),
+    const isNear = (place: Place) => getDistanceKm(position, place) <= TOWN_RADIUS_KM;
+    const places = this.findByName(address.town).filter(isNear);
+    const [nearest] = findBest(places, (place) => -getDistanceKm(position, place));
+    // The town table spells names better than the postcode table ("McAfee", "Mc Afee").
+    const town = places.find(
+      (place) => !place.postcode && place.regionCode === nearest?.regionCode,
     );
-    return [town, this.findByPostcode(address)].find(
-      (place) => place && getDistanceKm(position, place) <= TOWN_RADIUS_KM,
-    );
+    const postcode = this.findByPostcode(address);
+    return town ?? nearest ?? (postcode && isNear(postcode) ? postcode : undefined);
+  }
+
+  /** The nearest town, where a town of 100,000 counts as half as far away as a village. */
+  private selectTown(position: Coordinates, nearbyPlaces: Place[], { country }: Address) {
+    const isAbroad = (place: Place) => country !== undefined && place.country !== country;
+    const places = nearbyPlaces.every(isAbroad)
+      ? [...nearbyPlaces, ...this.index.findWithin(position, TOWN_RADIUS_KM)]
+      : nearbyPlaces;
+    const getWeight = (place: Place) =>
+      Math.log10(Math.max(place.population, VILLAGE_POPULATION)) *
+      (isAbroad(place) ? ABROAD_WEIGHT : 1);
+    return findBest(places, (place) => -getDistanceKm(position, place) / getWeight(place))[0];
   }
 
   /** The time-zone map is coarse at borders, so the nearby towns can overrule it. */
@@ -103,13 +119,4 @@ export class Gazetteer {
       : [...townZones, mapZone];
     return candidates.find((zone) => this.timeZones.has(zone)) ?? mapZone;
   }
-}
-
-/** The nearest town, where a town of 100,000 counts as half as far away as a village. */
-function selectTown(position: Coordinates, places: Place[], address: Address): Place | undefined {
-  const placesInCountry = places.filter(({ country }) => country === address.country);
-  return findBest(
-    placesInCountry.length > 0 ? placesInCountry : places,
-    (place) => -getDistanceKm(position, place) / Math.log10(Math.max(place.population, 300)),
-  )[0];
 }

@@ -1,5 +1,5 @@
 import { createNote, type Listing, type Note, type SourceData, SOURCES } from '../model';
-import { repairCapitalizedName, tidyName } from '../names/spelling';
+import { repairCapitalization, repairPunctuation, tidyName } from '../names/spelling';
 import { splitCourseList } from '../names/split';
 import { validateCard } from './cards';
 import { getStreetAddress, normalizeUrl } from './contacts';
@@ -8,7 +8,7 @@ import type { Gazetteer } from './gazetteer';
 import { attachHoles, attachShapes } from './geometry';
 import { correctPositions } from './positions';
 import { joinReleases } from './releases';
-import { findExclusionReason, removeAmenitySuffix } from './venues';
+import { findExclusionReason, removeDescriptiveSuffix } from './venues';
 
 /** By source. An editor's latest row comes first; other rows sort by key, whenever they came. */
 function compareByPrecedence(a: Listing, b: Listing): number {
@@ -20,22 +20,23 @@ function compareByPrecedence(a: Listing, b: Listing): number {
 /** "Belleisle & Seafield Golf Courses" becomes a listing for each course. */
 function expandCourseList(listing: Listing): Listing[] {
   const courseNames = listing.card.pars.length === 0 ? splitCourseList(listing.name) : [];
-  if (courseNames.length === 0) return [listing];
-  const name = `${courseNames[0]} Golf Courses`;
+  const [name] = courseNames;
+  if (!name) return [listing];
   return courseNames.map((courseName) => ({
     ...listing,
     key: `${listing.key}:${courseName}`,
     name,
-    courseName,
+    courseName: `${courseName} Golf Course`,
   }));
 }
 
 function cleanOpenData(listing: Listing, notes: Note[]): Listing[] {
   const { source, details } = listing;
-  const name = source === 'opengolfapi' ? repairCapitalizedName(listing.name) : listing.name;
+  const name =
+    source === 'opengolfapi' ? repairCapitalization(repairPunctuation(listing.name)) : listing.name;
   const cleaned = {
     ...listing,
-    name: removeAmenitySuffix(tidyName(name)),
+    name: removeDescriptiveSuffix(tidyName(name)),
     details: {
       ...details,
       address: getStreetAddress(details.address),

@@ -1,5 +1,6 @@
-import { isPresent } from '../collections';
 import type { PlaceRow } from '../../db/catalogue';
+import { isPresent } from '../collections';
+import { repairCapitalization } from '../names/spelling';
 import { selectAlternateNames } from './alternateNames';
 import { type FileContent, parseLines, RefusedFileError } from './content';
 
@@ -102,7 +103,10 @@ function parsePostcode(text: string): PlaceRow | null {
   if (country === 'US' && !region) return null;
   return {
     id: `${country}-${postcode}`,
-    name: line.getName(3),
+    name:
+      country === 'US'
+        ? repairCapitalization(line.getName(3).replace(/^Mc /, 'Mc'))
+        : line.getName(3),
     postcode,
     region,
     region_code: COUNTRIES_WITH_REGION_CODES.has(country) ? line.getText(5) : undefined,

@@ -8,6 +8,8 @@ import { parseJson, toOptionalInteger, toOptionalText } from './json';
 // The source's phone numbers without separators are random digits or coordinates.
 const FORMATTED_PHONE_PATTERN = /^\+|\d{3}\D+\d{3}\D+\d{4}|^\(\d{3}\)/;
 
+const CANADIAN_POSTCODE_PATTERN = /^[A-Z]\d[A-Z] ?\d[A-Z]\d$/;
+
 // The first match wins: "Private/Resort" admits guests, and "Public/Resort" admits anyone.
 const ACCESS_PATTERNS: [RegExp, AccessType][] = [
   [/semi.?private/i, 'semi_private'],
@@ -51,6 +53,7 @@ function toListing({ geometry, properties }: Feature): Listing | null {
   const name = toOptionalText(properties.name);
   if (!point || !name) return null;
   const phone = toOptionalText(properties.phone) ?? '';
+  const postcode = toOptionalText(properties.postal_code);
   const type = toOptionalText(properties.type) ?? '';
   return {
     key: `opengolfapi:${properties.id}`,
@@ -58,8 +61,11 @@ function toListing({ geometry, properties }: Feature): Listing | null {
     name,
     ...toCoordinates(point.coordinates),
     town: toOptionalText(properties.city),
-    postcode: toOptionalText(properties.postal_code),
-    country: toOptionalText(properties.country),
+    postcode,
+    // Every row says US, including those across the border.
+    country: CANADIAN_POSTCODE_PATTERN.test(postcode ?? '')
+      ? 'CA'
+      : toOptionalText(properties.country),
     osmId: toOptionalInteger(properties.osm_id, 1, Number.MAX_SAFE_INTEGER),
     updatedAt: Date.parse(String(properties.updated_at)) || undefined,
     card: readCard(properties),

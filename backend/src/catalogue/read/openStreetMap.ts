@@ -34,7 +34,7 @@ function getTag({ tags }: Feature, ...names: string[]): string | undefined {
 
 function readCourse(feature: Feature): SourceRecord[] {
   const { id, tags, geometry } = feature;
-  const name = getTag(feature, 'name', 'name:en', 'official_name');
+  const name = getTag(feature, 'name', 'name:en', 'official_name')?.split(';')[0];
   if (!name) return [];
   const hasOutline = geometry.type.endsWith('Polygon');
   const street = getTag(feature, 'addr:street');

@@ -1,11 +1,22 @@
+import { getDistanceKm } from '@marram/core';
 import type { TableRow } from '../../db/catalogue';
+import { groupBy } from '../collections';
 import { type Club, getSourceCodes } from '../match/model';
-import { createNote, type Note } from '../model';
+import { createNote, type Listing, type Note } from '../model';
 import { isDialable, normalizePhone } from '../normalize/contacts';
 import type { Gazetteer } from '../normalize/gazetteer';
 import { mergeDetails } from '../normalize/releases';
 
-function selectPhone({ listings }: Club, country: string | null, notes: Note[]) {
+/** In order of precedence. Of one open source's rows, the one nearest to the club comes first. */
+function sortByRelevance(club: Club): Listing[] {
+  return [...groupBy(club.listings, ({ source }) => source)].flatMap(([source, listings]) =>
+    source === 'editor'
+      ? listings
+      : listings.sort((a, b) => getDistanceKm(club, a) - getDistanceKm(club, b)),
+  );
+}
+
+function selectPhone(listings: readonly Listing[], country: string | null, notes: Note[]) {
   for (const listing of listings) {
     const { phone } = listing.details;
     if (!phone) continue;
@@ -23,11 +34,12 @@ export function toClubRow(
   gazetteer: Gazetteer,
   notes: Note[],
 ): TableRow<'clubs'> {
-  const { listings } = club;
+  const listings = sortByRelevance(club);
   const details = mergeDetails(listings.map((listing) => listing.details));
-  const address =
-    listings.find(({ town }) => town) ?? listings.find(({ country }) => country) ?? {};
-  const locality = gazetteer.locate(club, address);
+  const locality = gazetteer.locate(
+    club,
+    listings.find(({ town }) => town) ?? listings.find(({ country }) => country) ?? {},
+  );
   return {
     id,
     name: club.name,
@@ -42,7 +54,7 @@ export function toClubRow(
     region_code: locality.regionCode,
     country: locality.country,
     time_zone: locality.timeZone,
-    phone: selectPhone(club, locality.country, notes),
+    phone: selectPhone(listings, locality.country, notes),
     website: details.website,
     booking_url: details.bookingUrl,
     photo_urls: details.photoUrls ?? [],

@@ -8,16 +8,18 @@ import { hasCourseSuffix } from '../names/split';
 import { countKnown, fillGaps } from '../normalize/cards';
 import type { RowIds } from './ids';
 
+/** "Eighteen Hole at Cherry Hills Country Club" is simply Cherry Hills Country Club. */
+function goesByClubName(name: Name, { name: clubName, courses }: Club): boolean {
+  if (!/golf|club|resort/i.test(clubName)) return false;
+  if (courses.length === 1) return isMainCourseName(name) || isSameName(name, createName(clubName));
+  const mainCourses = courses.filter((course) => !course.name || isMainCourseName(course.name));
+  return isMainCourseName(name) && mainCourses.length === 1 && name.key !== 'championship';
+}
+
 /** "Old Course" and "New Course", or "North" and "South", but no mix of the two forms in one club. */
 function formatCourseName({ name, sourceCodes }: Course, club: Club): string {
-  if (!name) return club.name;
-  if (sourceCodes.includes('editor')) return name.text;
-  if (
-    club.courses.length === 1 &&
-    (isMainCourseName(name) || isSameName(name, createName(club.name)))
-  ) {
-    return club.name;
-  }
+  if (name && sourceCodes.includes('editor')) return name.text;
+  if (!name || goesByClubName(name, club)) return club.name;
   const keepsSuffix = club.courses.every(
     (course) => !course.name || hasCourseSuffix(course.name.text),
   );
