@@ -4,7 +4,8 @@ import {
   listPlaces,
   listRecords,
   listTimeZones,
-  pinRowsInUse,
+  pinEditedRows,
+  pinReferencedRows,
 } from '../db/catalogue';
 import type { Queryable } from '../db/database';
 import { matchListings } from './match';
@@ -29,7 +30,8 @@ export async function rebuildCatalogue(
   notes: Note[],
   onProgress: (message: string) => void,
 ) {
-  await pinRowsInUse(db);
+  await pinEditedRows(db);
+  await pinReferencedRows(db);
   const editedCourses = await listEditedCourses(db);
   const links = new Map(
     [...(await listLinks(db)), ...editedCourses].map((link) => [link.key, link]),

@@ -5,8 +5,8 @@ const EXAMPLE_COUNT = 3;
 
 export function formatReport({ changes, mergedRowCount, notes }: ImportReport): string {
   const changeLines = Object.entries(changes).map(
-    ([table, { added, updated, removed }]) =>
-      `${table}: ${added} added, ${updated} updated, ${removed} removed`,
+    ([table, { added, updated, removed, keptAsEdited }]) =>
+      `${table}: ${added} added, ${updated} updated, ${removed} removed, ${keptAsEdited} kept as edited`,
   );
   const noteLines = [...groupBy(notes, ({ reason }) => reason)]
     .sort(([a], [b]) => a.localeCompare(b))

@@ -14,7 +14,7 @@ const MAX_PAR_DIFFERENCES = 2;
 
 // How far apart two sources can place a club whose names agree only this well.
 const LOOSE_MATCH_RADII_KM: Record<Similarity, number> = {
-  [Similarity.same]: 1.5,
+  [Similarity.same]: 1,
   [Similarity.typo]: 1.5,
   [Similarity.subset]: 1.2,
   [Similarity.sharedWord]: 0.5,
@@ -83,12 +83,12 @@ function isExactMatch({ a, b, distanceKm, similarity }: Pair): boolean {
   return isSameKind && (distanceKm <= DUPLICATE_RADIUS_KM || Boolean(a.course ?? b.course));
 }
 
+/** An editor's club is not merged on weak evidence. */
 function isLooseMatch({ a, b, distanceKm, similarity }: Pair): boolean {
-  return (
-    distanceKm <= LOOSE_MATCH_RADII_KM[similarity] &&
-    a.source !== 'database' &&
-    b.source !== 'database'
-  );
+  const sources = [a.source, b.source];
+  if (sources.includes('database')) return false;
+  if (sources.includes('editor') && similarity < Similarity.subset) return false;
+  return distanceKm <= LOOSE_MATCH_RADII_KM[similarity];
 }
 
 /** Kiawah Island Club and Kiawah Island Golf Resort: one source, two wordings, two websites. */

@@ -1,9 +1,10 @@
 import { getDistanceKm } from '@marram/core';
 import { findBest, isPresent } from '../collections';
 import type { Listing } from '../model';
-import { createName, isSameName, type Name } from '../names/compare';
+import { compareNames, createName, isSameName, type Name, Similarity } from '../names/compare';
+import { tidyName } from '../names/spelling';
 import { hasCourseSuffix, isLayoutName, type NameSplit, splitName } from '../names/split';
-import { foldText, getSignificantWords } from '../names/words';
+import { COMMON_WORDS, foldText, getSignificantWords } from '../names/words';
 import { getPhoneKey, getWebsiteHost } from '../normalize/contacts';
 import { SpatialIndex } from '../spatialIndex';
 import { hasOtherContact, sharesContact } from './contacts';
@@ -22,11 +23,12 @@ function isOpenData({ source }: Listing): boolean {
 
 /** "Old Course", whose operator is the club. */
 function splitByOperator({ name, operator }: Listing): NameSplit | null {
-  if (!operator || /golf|club/i.test(name) || operator.length > 150) return null;
+  if (!operator || /golf|club/i.test(name)) return null;
   const operatorWords = getSignificantWords(operator);
   if (getSignificantWords(name).some((word) => operatorWords.includes(word))) return null;
   const isCourseOfOperator = isLayoutName(name) || /\b(golf.*club|links|golfing)\b/i.test(operator);
-  return isCourseOfOperator ? { club: operator, course: name, isCertain: true } : null;
+  const club = tidyName(operator).replace(/ (trust|management committee)$/i, '');
+  return isCourseOfOperator ? { club, course: name, isCertain: true } : null;
 }
 
 function findSplit(listing: Listing): NameSplit | null {
@@ -154,12 +156,28 @@ const joinByContact: Rule = (listing, neighbors) => {
   return isCourse ? { club: parent.club, course: listing.fullName } : undefined;
 };
 
+/** "Bandon Trails", which is no club's name, beside the courses of Bandon Dunes Golf Resort. */
+const joinResort: Rule = (listing, neighbors) => {
+  const [firstWord = ''] = listing.fullName.words;
+  if (/golf|club|resort/i.test(listing.name) || COMMON_WORDS.has(firstWord)) return undefined;
+  const resort = neighbors.find(
+    (neighbor) =>
+      neighbor.club.words[0] === firstWord &&
+      /resort/i.test(neighbor.club.text) &&
+      compareNames(listing.fullName, neighbor.club) === Similarity.sharedWord &&
+      !hasOtherContact(listing, neighbor) &&
+      neighbors.some(({ club, course }) => course && isSameName(club, neighbor.club)),
+  );
+  return resort && { club: resort.club, course: listing.fullName };
+};
+
 // The first rule runs again last, to spread the splits that the others found.
 const RULES = [
   copyFromSameCourse,
   splitAfterSharedPrefix,
   splitAfterClubName,
   joinByContact,
+  joinResort,
   copyFromSameCourse,
 ];
 

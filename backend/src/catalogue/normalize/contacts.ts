@@ -1,8 +1,6 @@
 import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js/max';
 
 const MAX_URL_LENGTH = 2000;
-// The format that clubs.phone accepts.
-const STORABLE_PHONE_PATTERN = /^\+?[0-9(][0-9 ().-]{5,24}$/;
 const FILLER_DIGITS_PATTERN = /(\d)\1{6}$|1234567/;
 // Unrelated clubs have pages on these hosts.
 const SHARED_HOST_PATTERN = /(^|\.)(facebook|instagram|google|golfnow|chronogolf|teeitup)\./;
@@ -34,12 +32,6 @@ export function normalizePhone(text: string, country: string | null): string | u
   const phone = parsePhoneNumberFromString(text, defaultCountry);
   if (!phone?.isValid() || FILLER_DIGITS_PATTERN.test(phone.number)) return undefined;
   return phone.format('INTERNATIONAL', { formatExtension: (number) => number });
-}
-
-/** An editor's number is stored as typed, provided that it can be dialled. */
-export function isDialable(text: string): boolean {
-  const digits = text.replace(/\D/g, '');
-  return STORABLE_PHONE_PATTERN.test(text) && digits.length >= 6 && !/^(\d)\1+$/.test(digits);
 }
 
 /** Removes a trailing ", Town, ST 12345, USA", which the club's own columns hold. */

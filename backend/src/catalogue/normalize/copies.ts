@@ -39,13 +39,14 @@ function hasOtherName(a: Listing, b: Listing): boolean {
   );
 }
 
+function areBothCourses(a: Listing, b: Listing): boolean {
+  return splitName(a.name) !== null && splitName(b.name) !== null;
+}
+
 function isOtherCourse(a: Listing, b: Listing): boolean {
   const distanceKm = getDistanceKm(a, b);
   if (distanceKm > MAX_CLUB_SPAN_KM) return true;
-  return (
-    hasOtherName(a, b) &&
-    (distanceKm > MAX_COURSE_SPAN_KM || Boolean(splitName(a.name) && splitName(b.name)))
-  );
+  return hasOtherName(a, b) && (distanceKm > MAX_COURSE_SPAN_KM || areBothCourses(a, b));
 }
 
 function countNameWordsIn(text: string | undefined, { name }: Listing): number {
@@ -64,6 +65,7 @@ const COPY_RULES: CopyRule[] = [
         (twin) =>
           getDistanceKm(listing, twin) <= SAME_POINT_KM &&
           hasOtherName(listing, twin) &&
+          !areBothCourses(listing, twin) &&
           countNameWordsIn(getWebsiteHost(twin.details.website), twin) > 0,
       ) && countNameWordsIn(listing.details.website, listing) === 0,
     repair: () => null,

@@ -117,6 +117,8 @@ export class Gazetteer {
     const candidates = townZones.includes(mapZone)
       ? [mapZone, ...townZones]
       : [...townZones, mapZone];
-    return candidates.find((zone) => this.timeZones.has(zone)) ?? mapZone;
+    // A zone can be newer than the database's time-zone tables.
+    const fallbacks = nearbyPlaces.flatMap(({ timeZone }) => timeZone ?? []);
+    return [...candidates, ...fallbacks].find((zone) => this.timeZones.has(zone)) ?? mapZone;
   }
 }

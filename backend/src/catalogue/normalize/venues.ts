@@ -33,9 +33,10 @@ export function removeDescriptiveSuffix(name: string): string {
 }
 
 /** Why an open-data row is not a golf course, or null if it is one. */
-export function findExclusionReason({ name, courseName, card, lines }: Listing): string | null {
+export function findExclusionReason(listing: Listing): string | null {
+  const { name, courseName = '', operator = '', card, lines } = listing;
   const matchesAny = (patterns: RegExp[]) => patterns.some((pattern) => pattern.test(name));
-  if (`${name}${courseName ?? ''}`.length > MAX_NAME_LENGTH) {
+  if (Math.max(name.length, courseName.length, operator.length) > MAX_NAME_LENGTH) {
     return `a name of over ${MAX_NAME_LENGTH} characters`;
   }
   if (CLOSED_PATTERN.test(name)) return 'closed';

@@ -8,10 +8,11 @@ import {
   createTextParser,
   type CsvRow,
   readCsv,
+  toSingleLine,
 } from '../../csv';
 import { EMPTY_CARD, type Listing } from '../model';
 import { normalizeUrl } from '../normalize/contacts';
-import type { FileContent } from './content';
+import { type FileContent, toListingRecord } from './content';
 import { createEditorKey, parseNameCell, readPosition } from './csvCells';
 
 export const CLUB_COLUMNS = {
@@ -39,6 +40,15 @@ function parseUrlCell(text: string): string {
   return url;
 }
 
+/** The number is stored as typed, in the form that clubs.phone accepts. */
+function parsePhoneCell(text: string): string {
+  const phone = toSingleLine(text.normalize('NFKC')).replace(/[\p{Pd}/]/gu, '-');
+  const digits = phone.replace(/\D/g, '');
+  if (/^\+?[0-9(][0-9 ().-]{5,24}$/.test(phone) && digits.length >= 6 && !/^(\d)\1+$/.test(digits))
+    return phone;
+  throw new CellError('is not a phone number such as +1 831 555 0142');
+}
+
 function toListing(row: CsvRow<Column>): Listing {
   const readCell = <Value>(column: Column, parseCell: CellParser<Value>) =>
     row.getOptional(column, parseCell) ?? undefined;
@@ -53,7 +63,7 @@ function toListing(row: CsvRow<Column>): Listing {
     details: {
       accessType: readCell('access', parseAccessCell),
       address: readCell('address', createTextParser(500)),
-      phone: readCell('phone', createTextParser(60)),
+      phone: readCell('phone', parsePhoneCell),
       website: readCell('website', parseUrlCell),
       bookingUrl: readCell('booking_url', parseUrlCell),
       facilities: readCell('facilities', parseFacilitiesCell),
@@ -67,6 +77,6 @@ export function readClubCsv(text: string): FileContent {
   const listings = readCsv(text, CLUB_COLUMNS).map(toListing);
   return {
     type: 'records',
-    rows: listings.map((data) => ({ kind: 'listing', key: data.key, data })),
+    rows: listings.map(toListingRecord),
   };
 }

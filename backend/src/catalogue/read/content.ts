@@ -1,6 +1,6 @@
 import { hash } from 'node:crypto';
 import type { PlaceRow, RegionRow } from '../../db/catalogue';
-import type { Note, SourceRecord } from '../model';
+import type { Listing, Note, SourceRecord } from '../model';
 
 export type FileContent =
   | { type: 'regions'; rows: RegionRow[]; notes?: Note[] }
@@ -9,6 +9,10 @@ export type FileContent =
 
 /** Nothing of the file is stored. `message` tells the operator why. */
 export class RefusedFileError extends Error {}
+
+export function toListingRecord(data: Listing): SourceRecord {
+  return { kind: 'listing', key: data.key, data };
+}
 
 export function hashContent(content: unknown): string {
   return hash('sha1', JSON.stringify(content), 'base64url').slice(0, 16);

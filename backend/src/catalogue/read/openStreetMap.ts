@@ -1,7 +1,7 @@
 import type { AccessType, CourseShape } from '@marram/core';
 import { EMPTY_CARD, type Listing, type Note, type SourceRecord } from '../model';
 import { getCenter } from '../polygons';
-import { type FileContent, hashContent, RefusedFileError } from './content';
+import { type FileContent, hashContent, RefusedFileError, toListingRecord } from './content';
 import { featureCollectionSchema, type Geometry, geometrySchema } from './geoJson';
 import { parseJson, toOptionalInteger, toOptionalText } from './json';
 
@@ -66,7 +66,7 @@ function readCourse(feature: Feature): SourceRecord[] {
       architect: getTag(feature, 'architect'),
     },
   };
-  return [{ kind: 'listing', key: data.key, data }];
+  return [toListingRecord(data)];
 }
 
 function readHole(feature: Feature): SourceRecord[] {

@@ -8,8 +8,8 @@ import {
   readCsv,
 } from '../../csv';
 import { groupBy } from '../collections';
-import type { Listing, TeeSet } from '../model';
-import type { FileContent } from './content';
+import { createNote, type Listing, type Note, type TeeSet } from '../model';
+import { type FileContent, toListingRecord } from './content';
 import { createEditorKey, parseNameCell, readPosition } from './csvCells';
 
 export const SCORECARD_COLUMNS = {
@@ -18,6 +18,8 @@ export const SCORECARD_COLUMNS = {
 } as const;
 type Column = (typeof SCORECARD_COLUMNS)['required' | 'optional'][number];
 type Row = CsvRow<Column>;
+
+const MAX_NINE_HOLE_RATING = 50;
 
 const parseGenderCell = createChoiceParser(genderSchema.options, {
   mens: 'men',
@@ -92,24 +94,31 @@ function toTeeSet(rows: [Row, ...Row[]]): TeeSet {
   };
 }
 
+function toListing(key: string, rows: [Row, ...Row[]], notes: Note[]): Listing {
+  const [firstRow] = rows;
+  const teeSet = toTeeSet(rows);
+  const { pars, strokeIndexes } = teeSet;
+  // A tee that skips holes can lack its last ones too.
+  const isCountCertain = rows.length === pars.length || pars.length % 9 === 0;
+  const listing: Listing = {
+    key,
+    source: 'editor',
+    name: firstRow.getRequired('club', parseNameCell),
+    courseName: firstRow.getOptional('course', parseNameCell) ?? undefined,
+    ...readPosition(firstRow),
+    details: {},
+    card: { holeCount: isCountCertain ? pars.length : undefined, pars, strokeIndexes },
+    teeSet,
+  };
+  if (pars.length !== 9 || (teeSet.rating ?? 0) <= MAX_NINE_HOLE_RATING) return listing;
+  notes.push(createNote('Rating set aside: an 18-hole rating on a 9-hole tee', listing));
+  return { ...listing, teeSet: { ...teeSet, rating: null } };
+}
+
 /** One listing for each tee set. */
 export function readScorecardCsv(text: string): FileContent {
+  const notes: Note[] = [];
   const rowsByTee = groupBy(readCsv(text, SCORECARD_COLUMNS), getTeeKey);
-  const records = [...rowsByTee].map(([key, rows]) => {
-    const [firstRow] = rows;
-    const teeSet = toTeeSet(rows);
-    const { pars, strokeIndexes } = teeSet;
-    const data: Listing = {
-      key,
-      source: 'editor',
-      name: firstRow.getRequired('club', parseNameCell),
-      courseName: firstRow.getOptional('course', parseNameCell) ?? undefined,
-      ...readPosition(firstRow),
-      details: {},
-      card: { holeCount: pars.length, pars, strokeIndexes },
-      teeSet,
-    };
-    return { kind: 'listing' as const, key, data };
-  });
-  return { type: 'records', rows: records };
+  const listings = [...rowsByTee].map(([key, rows]) => toListing(key, rows, notes));
+  return { type: 'records', rows: listings.map(toListingRecord), notes };
 }

@@ -3,7 +3,7 @@ import type { TableRow } from '../../db/catalogue';
 import { groupBy } from '../collections';
 import { type Club, getSourceCodes } from '../match/model';
 import { createNote, type Listing, type Note } from '../model';
-import { isDialable, normalizePhone } from '../normalize/contacts';
+import { normalizePhone } from '../normalize/contacts';
 import type { Gazetteer } from '../normalize/gazetteer';
 import { mergeDetails } from '../normalize/releases';
 
@@ -20,8 +20,7 @@ function selectPhone(listings: readonly Listing[], country: string | null, notes
   for (const listing of listings) {
     const { phone } = listing.details;
     if (!phone) continue;
-    const isTyped = listing.source === 'editor' && isDialable(phone);
-    const number = isTyped ? phone : normalizePhone(phone, country);
+    const number = listing.source === 'editor' ? phone : normalizePhone(phone, country);
     if (number) return number;
     notes.push(createNote('Phone number set aside: not a real number', listing));
   }

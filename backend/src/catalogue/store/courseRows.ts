@@ -3,7 +3,7 @@ import { sumValues } from '../collections';
 import { isMainCourseName } from '../match/courses';
 import type { Club, Course } from '../match/model';
 import type { HoleValues } from '../model';
-import { createName, isSameName } from '../names/compare';
+import { createName, isSameName, type Name } from '../names/compare';
 import { hasCourseSuffix } from '../names/split';
 import { countKnown, fillGaps } from '../normalize/cards';
 import type { RowIds } from './ids';
@@ -60,13 +60,13 @@ export function toHoleRows(course: Course, ids: RowIds): TableRow<'holes'>[] {
 }
 
 export function toTeeSetRows(course: Course, ids: RowIds): TableRow<'tee_sets'>[] {
-  const { holeCount = 0, pars, strokeIndexes } = course.card;
+  const { holeCount, pars, strokeIndexes } = course.card;
   /** Null where the tee adds nothing to the course's own holes. */
   function toColumn(values: HoleValues, courseValues: HoleValues = []) {
     const addsValues = values.some(
       (value, index) => value !== null && value !== courseValues[index],
     );
-    return addsValues ? fillGaps(values, Array<null>(holeCount).fill(null)) : null;
+    return addsValues ? fillGaps(values, Array<null>(holeCount ?? 0).fill(null)) : null;
   }
   return course.teeSets.map((teeSet) => ({
     course_id: ids.get(course),

@@ -4,3 +4,4 @@ export * from './places';
 export * from './records';
 export * from './run';
 export type { CatalogueRows, TableRow } from './tables';
+export * from './pins';

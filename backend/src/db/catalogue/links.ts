@@ -1,8 +1,7 @@
 import type { Coordinates } from '@marram/core';
-import sql, { raw, type Sql } from 'sql-template-tag';
+import sql from 'sql-template-tag';
 import type { Queryable } from '../database';
-import { executeBulk, executeInBatches } from './batches';
-import { type TableDefinition, type TableName, TABLES } from './tables';
+import { executeInBatches } from './batches';
 
 /** The club and course that a source's row went into. */
 export interface ListingLink {
@@ -17,44 +16,6 @@ interface EditedCourse extends ListingLink, Coordinates {
   /** The club's name. */
   name: string;
   courseName: string;
-}
-
-/** The rows that an editor has inserted or changed. */
-function selectEditedRows(name: TableName): Sql {
-  const { keyColumns, columnGroups }: TableDefinition = TABLES[name];
-  const columns = raw([...keyColumns, ...columnGroups.flat()].join(', '));
-  return sql`(SELECT ${columns} FROM ${raw(name)} EXCEPT SELECT ${columns} FROM imported.${raw(name)}) AS edited`;
-}
-
-/** Pins every club and course that an editor has changed, or that a golfer or a feed refers to. */
-export async function pinRowsInUse(db: Queryable): Promise<void> {
-  await executeBulk(
-    db,
-    sql`
-      WITH course_ids (id) AS (
-        SELECT id FROM ${selectEditedRows('courses')}
-        UNION SELECT course_id FROM ${selectEditedRows('holes')}
-        UNION SELECT course_id FROM ${selectEditedRows('tee_sets')}
-        UNION SELECT course_id FROM ${selectEditedRows('course_shapes')}
-        UNION SELECT course_id FROM ${selectEditedRows('ranking_entries')}
-        UNION SELECT course_id FROM played_courses
-        UNION SELECT course_id FROM reviews
-        UNION SELECT course_id FROM corrections
-        UNION SELECT course_id FROM tee_sheets
-        UNION SELECT courses.id FROM courses JOIN feed_keys USING (club_id)
-      ), club_ids (id) AS (
-        SELECT id FROM ${selectEditedRows('clubs')}
-        UNION SELECT club_id FROM courses JOIN course_ids USING (id)
-        UNION SELECT club_id FROM reviews
-        UNION SELECT club_id FROM corrections
-        UNION SELECT club_id FROM saved_clubs
-        UNION SELECT club_id FROM club_photos
-        UNION SELECT club_id FROM club_notices
-      )
-      INSERT INTO imported.pins
-      SELECT id FROM (TABLE course_ids UNION TABLE club_ids) AS used WHERE id IS NOT NULL
-      ON CONFLICT DO NOTHING`,
-  );
 }
 
 export function listLinks(db: Queryable): Promise<ListingLink[]> {

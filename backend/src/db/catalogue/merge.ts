@@ -1,6 +1,7 @@
 import sql, { join, raw, type Sql } from 'sql-template-tag';
 import type { Queryable } from '../database';
 import { executeBulk, executeInBatches } from './batches';
+import { pinReferencedRows } from './pins';
 import { type CatalogueRows, type TableDefinition, type TableName, TABLES } from './tables';
 
 // A three-way merge of `live` (the app's table), `previous` (what the last import derived) and
@@ -8,7 +9,7 @@ import { type CatalogueRows, type TableDefinition, type TableName, TABLES } from
 
 export type CatalogueChanges = Record<
   TableName,
-  { added: number; updated: number; removed: number }
+  { added: number; updated: number; removed: number; keptAsEdited: number }
 >;
 
 function toRow(alias: string, columns: readonly string[]): Sql {
@@ -58,6 +59,10 @@ function createStatements(name: TableName) {
       FROM ${incoming} AS incoming JOIN imported.${table} AS previous ON ${hasSameKey('previous', 'incoming')}
       WHERE ${hasSameKey('live', 'incoming')} AND ${liveCondition} AND NOT ${isEqual('previous', 'incoming')}
         AND ROW(${mergedValues}) IS DISTINCT FROM ${toRow('live', valueColumns)}`,
+    selectEdited: sql`
+      SELECT FROM ${incoming} AS incoming JOIN imported.${table} AS previous ON ${hasSameKey('previous', 'incoming')}
+      WHERE NOT EXISTS (
+        SELECT FROM ${table} AS live WHERE ${hasSameKey('live', 'incoming')} AND ${isEqual('live', 'incoming')})`,
     remove: sql`
       DELETE FROM ${table} AS live USING imported.${table} AS previous
       WHERE ${hasSameKey('live', 'previous')} AND ${liveCondition} AND ${isEqual('live', 'previous')}
@@ -90,8 +95,16 @@ export async function mergeCatalogueRows(
     for (const statement of [statements.analyze, ...prepareStatements, statements.adopt])
       await execute(statement);
     const added = await execute(statements.insert);
-    changes[name] = { added, updated: await execute(statements.update), removed: 0 };
+    const updated = await execute(statements.update);
+    changes[name] = {
+      added,
+      updated,
+      removed: 0,
+      keptAsEdited: await execute(statements.selectEdited),
+    };
   }
+  // Golfers have kept writing since the import began.
+  await pinReferencedRows(transaction);
   // A club goes only after its courses have moved or gone.
   for (const name of names.toReversed()) {
     const statements = createStatements(name);
