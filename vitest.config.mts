@@ -2,7 +2,7 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
-    // Each worker holds up to 22 of PostgreSQL's 100 default connections.
+    // Each worker holds up to 34 of PostgreSQL's 100 default connections.
     maxWorkers: 2,
     projects: [
       { test: { name: 'core', include: ['core/test/**/*.test.ts'], testTimeout: 60_000 } },

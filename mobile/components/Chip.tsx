@@ -31,7 +31,12 @@ export function Chip({
       role={role}
       label={count === undefined ? label : `${label}, ${formatInteger(count)}`}
       aria-checked={role === 'button' ? undefined : isSelected}
-      style={[styles.chip, isSelected && styles.selected, style]}
+      style={[
+        styles.chip,
+        role !== 'button' && styles.option,
+        isSelected && styles.selected,
+        style,
+      ]}
       {...props}
     >
       {leading}
@@ -92,6 +97,7 @@ const styles = StyleSheet.create({
     borderColor: colors.line,
     backgroundColor: colors.card,
   },
+  option: { backgroundColor: colors.raised },
   selected: { backgroundColor: colors.accent, borderColor: colors.accent },
   label: { flexShrink: 1 },
   scroller: { flexGrow: 0, flexShrink: 0 },

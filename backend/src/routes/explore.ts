@@ -19,7 +19,7 @@ export const exploreRoutes = [
     query: clubListQuerySchema,
     response: clubListResponseSchema,
     handle: ({ query, userId }, { db, getCurrentTime }) =>
-      getClubList(db, { ...query, userId, now: getCurrentTime() }),
+      getClubList(db.withGenericPlans, { ...query, userId, now: getCurrentTime() }),
   }),
   defineRoute({
     method: 'get',
@@ -28,7 +28,7 @@ export const exploreRoutes = [
     query: courseFilterQuerySchema,
     response: coursePinsResponseSchema,
     handle: async ({ query, userId }, { db, getCurrentTime }) => ({
-      pins: await getPins(db, { ...query, userId, now: getCurrentTime() }),
+      pins: await getPins(db.withGenericPlans, { ...query, userId, now: getCurrentTime() }),
     }),
   }),
   defineRoute({
@@ -38,6 +38,6 @@ export const exploreRoutes = [
     query: courseCountsQuerySchema,
     response: courseCountsSchema,
     handle: ({ query, userId }, { db, getCurrentTime }) =>
-      countCourses(db, { ...query, userId, now: getCurrentTime() }),
+      countCourses(db.withGenericPlans, { ...query, userId, now: getCurrentTime() }),
   }),
 ];

@@ -7,6 +7,7 @@ import { MapUnavailableNotice, useIsMapAvailable } from '../../components/map';
 import { useIsOnline } from '../../lib/connectivity';
 import { useAppDispatch } from '../../lib/store';
 import { colors, radius, spacing } from '../../lib/theme';
+import { useIsLargeText } from '../../lib/useIsLargeText';
 import { viewChanged } from './exploreSlice';
 import { FilterChips } from './filters/FilterChips';
 import { LocateButton } from './LocateButton';
@@ -24,6 +25,7 @@ export function ExploreHeader({ isListShown, results }: ExploreHeaderProps) {
   const dispatch = useAppDispatch();
   const insets = useSafeAreaInsets();
   const isMapAvailable = useIsMapAvailable();
+  const isLargeText = useIsLargeText();
   const isOnline = useIsOnline();
   const isOutdated = results.isOutdated || (!isOnline && results.pins !== undefined);
 
@@ -37,7 +39,7 @@ export function ExploreHeader({ isListShown, results }: ExploreHeaderProps) {
         >
           <Icon name="search" size={18} color="secondary" />
           <Text color="secondary" numberOfLines={1} style={styles.fill}>
-            {t('search')}
+            {t(isLargeText ? 'searchShort' : 'search')}
           </Text>
         </Touchable>
         {isMapAvailable ? (

@@ -6,8 +6,8 @@ import {
 } from '@marram/core';
 import sql, { join, type Sql } from 'sql-template-tag';
 
-// PostgreSQL assumes that any box holds 0.1% of the rows. From this size on, plain comparisons give
-// it a real estimate, so that it can choose a sequential or nearest-neighbour scan.
+// PostgreSQL assumes that any box holds 0.1% of the rows. From this size on, the box is hidden from
+// the planner, which then chooses a sequential or a nearest-neighbour scan.
 const LARGE_BOX_SQUARE_DEGREES = 400;
 
 /** A subquery, so that a generic plan computes the point once and not for each row. */
@@ -15,7 +15,7 @@ export function selectEarthPoint({ lat, lng }: Coordinates): Sql {
   return sql`(SELECT to_earth_point(${lat}, ${lng}))`;
 }
 
-export function isLargeBox(bounds: Bounds): boolean {
+function isLargeBox(bounds: Bounds): boolean {
   return getLongitudeSpan(bounds) * (bounds.north - bounds.south) >= LARGE_BOX_SQUARE_DEGREES;
 }
 
@@ -23,7 +23,9 @@ function isInBounds(bounds: Bounds): Sql {
   const { south, north } = bounds;
   const isInBox = (west: number, east: number) =>
     isLargeBox(bounds)
-      ? sql`facts.lng BETWEEN ${west} AND ${east} AND facts.lat BETWEEN ${south} AND ${north}`
+      ? sql`coalesce(
+          facts.lng BETWEEN ${west} AND ${east} AND facts.lat BETWEEN ${south} AND ${north}, false
+        )`
       : sql`point(facts.lng, facts.lat) <@ box(point(${west}, ${south}), point(${east}, ${north}))`;
 
   return bounds.west <= bounds.east

@@ -71,7 +71,7 @@ function getSortDistance({ sort, near }: ClubListCriteria): Sql {
 /** The sort keys of the page's clubs. Each club is represented by its first course in "matches". */
 function selectPageKeys({ sort, after, clubCount }: ClubListCriteria): Sql {
   const sortKey = sql`sort_values, sort_distance, sort_name, club_id`;
-  // A literal, because PostgreSQL replans a statement whose limit is a parameter on every call.
+  // A literal, because a generic plan takes a parameter to mean a tenth of all rows.
   const limit = raw(clubCount.toFixed());
   const isAfterCursor = after
     ? sql`(${sortKey}) > (${after.sortValues}::integer[], ${after.sortDistance}, ${after.sortName}, ${after.clubId})`

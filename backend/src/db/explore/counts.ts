@@ -149,6 +149,6 @@ export function countCourses(db: Queryable, criteria: CountsCriteria): Promise<C
           FROM course_facts facts WHERE ${isInArea(area)} OFFSET 0
         ) facts
       ) aggregates`,
-    { prepare: getQueryOptions(criteria, filters).prepare && radiusOptionsKm.length === 0 },
+    radiusOptionsKm.length > 0 ? { prepare: false } : getQueryOptions(filters),
   );
 }

@@ -1,7 +1,7 @@
 import type { CourseFilterName } from '@marram/core';
 import sql, { join, type Sql } from 'sql-template-tag';
 import type { QueryOptions } from '../database';
-import { isInArea, isLargeBox } from './area';
+import { isInArea } from './area';
 import { type ActiveFilter, type CourseCriteria, getActiveFilters } from './filters';
 
 const COMMON_FILTERS: readonly CourseFilterName[] = [
@@ -10,15 +10,12 @@ const COMMON_FILTERS: readonly CourseFilterName[] = [
   'minRating',
   'ranked',
   'hasTeeTimes',
+  'distance',
 ];
 
-/**
- * Each set of filters has its own SQL text, so only the common sets are prepared. A large box is
- * planned for its own bounds.
- */
-export function getQueryOptions({ bbox }: CourseCriteria, filters: ActiveFilter[]): QueryOptions {
-  const isCommon = filters.every(({ name }) => COMMON_FILTERS.includes(name));
-  return { prepare: isCommon && !(bbox && isLargeBox(bbox)) };
+/** Each set of filters has its own SQL text, so only the common sets are prepared. */
+export function getQueryOptions(filters: ActiveFilter[]): QueryOptions {
+  return { prepare: filters.every(({ name }) => COMMON_FILTERS.includes(name)) };
 }
 
 /** The condition that the row "facts" meets all of `criteria`, and the options of its query. */
@@ -28,6 +25,6 @@ export function matchCourses(criteria: CourseCriteria): { isMatch: Sql; options:
   return {
     // coalesce hides the filters from the planner, so the area alone determines the index.
     isMatch: sql`${isInArea(criteria)} AND coalesce(${join(conditions, ' AND ')}, false)`,
-    options: getQueryOptions(criteria, filters),
+    options: getQueryOptions(filters),
   };
 }

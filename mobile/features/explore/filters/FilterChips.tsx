@@ -1,21 +1,20 @@
 import type { CourseFilterName } from '@marram/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
 import { Chip, ChipScroller } from '../../../components';
 import { usePreferences } from '../../../lib/preferences';
-import { selectFilters } from '../exploreSlice';
 import { useExploreQuery } from '../useExploreQuery';
 import { getChipLabels } from './filterLabels';
 import { FilterSheet } from './FilterSheet';
 import { getActiveFilterNames } from './filterValues';
+import { useFilters } from './useFilters';
 
 const PERMANENT_CHIPS = ['access', 'holes', 'minRating', 'ranked', 'hasTeeTimes'] as const;
 
 /** The filters that are on, with their values, and then the permanent chips that are off. */
 export function FilterChips() {
   const { t } = useTranslation('explore');
-  const filters = useSelector(selectFilters);
+  const { filters, changeFilters } = useFilters();
   const labels = getChipLabels(filters, usePreferences(), useExploreQuery().dayLabel);
   const [openFilter, setOpenFilter] = useState<CourseFilterName | 'all' | null>(null);
 
@@ -25,6 +24,12 @@ export function FilterChips() {
     ...activeNames.map((name) => ({ name, label: labels[name] ?? '', isSelected: true })),
     ...inactiveNames.map((name) => ({ name, label: t(`chips.${name}`), isSelected: false })),
   ];
+
+  function openChoices(name: CourseFilterName): void {
+    // The label of a switch's chip is its value, so pressing the chip also turns it on.
+    if (name === 'ranked' || name === 'hasTeeTimes') changeFilters({ [name]: true });
+    setOpenFilter(name);
+  }
 
   return (
     <>
@@ -41,7 +46,7 @@ export function FilterChips() {
           <Chip
             key={name}
             hint={t('filters.chipHint')}
-            onPress={() => setOpenFilter(name)}
+            onPress={() => openChoices(name)}
             {...chip}
           />
         ))}

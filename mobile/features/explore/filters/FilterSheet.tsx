@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Banner, Button, Row, Sheet, TextButton } from '../../../components';
 import { useAppDispatch } from '../../../lib/store';
+import { useIsLargeText } from '../../../lib/useIsLargeText';
 import { filtersCleared, selectFilters } from '../exploreSlice';
 import { useExploreQuery } from '../useExploreQuery';
 import { AccessSection, HolesSection, KindSection, RatingSection } from './ChoiceSections';
@@ -46,6 +47,7 @@ export function FilterSheet({ filterName, onShowAll, onClose }: FilterSheetProps
   const { t } = useTranslation(['explore', 'common']);
   const dispatch = useAppDispatch();
   const { counts, isError } = useCourseCounts(useExploreQuery().parameters);
+  const isLargeText = useIsLargeText();
   const showsAll = filterName === 'all';
   const sections = SECTIONS.filter(({ names }) => showsAll || names.includes(filterName));
   const clearableNames = getActiveFilterNames(useSelector(selectFilters)).filter((name) =>
@@ -59,8 +61,10 @@ export function FilterSheet({ filterName, onShowAll, onClose }: FilterSheetProps
     />
   );
   const footer = (
-    <Row wrap align="stretch">
-      {!showsAll && <Button icon="options" label={t('filters.showAll')} onPress={onShowAll} />}
+    <Row align="stretch">
+      {!showsAll && !isLargeText && (
+        <Button icon="options" label={t('filters.showAll')} onPress={onShowAll} />
+      )}
       <Button
         variant="primary"
         label={counts ? t('filters.showCount', { count: counts.total }) : t('filters.show')}
@@ -80,10 +84,10 @@ export function FilterSheet({ filterName, onShowAll, onClose }: FilterSheetProps
     >
       {isError && <Banner icon="cloud-offline" message={t('filters.countsUnavailable')} />}
       {sections.map(({ Section, names }) => (
-        <Section key={names[0]} counts={counts} />
+        <Section key={names[0]} counts={counts} isAlone={!showsAll} />
       ))}
     </Sheet>
   );
 }
 
-const styles = StyleSheet.create({ showButton: { flexGrow: 1 } });
+const styles = StyleSheet.create({ showButton: { flex: 1 } });

@@ -72,10 +72,10 @@ export function PreviewCard({ pin, listedClubs = [] }: PreviewCardProps) {
   return (
     <MapCard role="region" aria-label={t('preview')}>
       <ClubSummary club={club} course={course} onPress={() => openClub(club)} />
+      {!isButtonInline && openButton}
       {course.teeTimes && (
         <CourseTeeTimes teeTimes={course.teeTimes}>{isButtonInline && openButton}</CourseTeeTimes>
       )}
-      {!isButtonInline && openButton}
     </MapCard>
   );
 }

@@ -103,6 +103,6 @@ export function ClubList({ results }: { results: ExploreResults }) {
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: spacing.gutter, rowGap: 0 },
-  summary: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  summary: { flexGrow: 1, flexShrink: 1, flexBasis: 120, paddingVertical: spacing.xs },
   content: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
 });

@@ -1,5 +1,6 @@
 export const explore = {
   search: 'Course, club or place',
+  searchShort: 'Search',
   searchLabel: 'Search for a course, club or place',
   searchThisArea: 'Search this area',
   mapLabel: 'Map of golf courses',
@@ -12,6 +13,7 @@ export const explore = {
   open: 'Open',
   openHint: 'Opens the club page',
   preview: 'Course preview',
+  closePreview: 'Close preview',
   previewGone: 'This course no longer matches your filters.',
   teeTimesOn: 'Tee times · {{day}}',
   sort: {
