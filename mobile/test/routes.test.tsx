@@ -12,9 +12,14 @@ jest.mock('../app/(member)/search', () => ({
   __esModule: true,
   default: jest.fn(jest.requireActual('../app/(member)/search').default),
 }));
-jest.mock('expo-secure-store', () => ({ ...jest.requireActual('expo-secure-store'), getItemAsync: async () => null }));
+jest.mock('expo-secure-store', () => ({
+  ...jest.requireActual('expo-secure-store'),
+  getItemAsync: async () => null,
+}));
 
 const ANY_ID = '00000000-0000-4000-8000-0000000000aa';
+// Some screens redirect without their parameters.
+const QUERY = `?email=ann@marram.test&courseId=${ANY_ID}&date=2027-05-15&slotId=a`;
 const ROUTE_FILES = readdirSync('app', { recursive: true }).filter(
   (path) => path.endsWith('.tsx') && !path.endsWith('_layout.tsx'),
 );
@@ -30,7 +35,7 @@ function getUserFor(routeFile) {
 
 test.each(ROUTE_FILES)('%s renders with the release services', async (routeFile) => {
   const crashReporter = { recordError: jest.fn() };
-  const { getPathname } = await renderApp(toUrl(routeFile), {
+  const { getPathname } = await renderApp(toUrl(routeFile) + QUERY, {
     user: getUserFor(routeFile),
     services: { ...createNativeServices(TEST_BUILD_SETTINGS), crashReporter },
   });
@@ -65,9 +70,12 @@ describe('a screen that throws', () => {
     expect(crashReporter.recordError.mock.calls).toEqual([[error]]);
   });
 
-  test.each(['/', '/search'])('leads back to the tabs, after a launch at %s', async (initialUrl) => {
-    await openCrashingScreen(initialUrl);
-    fireEvent.press(screen.getByRole('button', { name: 'Back to Marram' }));
-    expect(await screen.findByLabelText('Passport')).toBeOnTheScreen();
-  });
+  test.each(['/', '/search'])(
+    'leads back to the tabs, after a launch at %s',
+    async (initialUrl) => {
+      await openCrashingScreen(initialUrl);
+      fireEvent.press(screen.getByRole('button', { name: 'Back to Marram' }));
+      expect(await screen.findByLabelText('Passport')).toBeOnTheScreen();
+    },
+  );
 });

@@ -72,7 +72,8 @@ export function frameSite(
   size: Size,
   padding: EdgeInsets,
 ): MapCamera {
-  const paths = geometry ? [...geometry.holeLines, ...geometry.shapes.map(({ ring }) => ring)] : [];
+  const outlines = geometry?.shapes.filter(({ kind }) => kind === 'outline') ?? [];
+  const paths = [...(geometry?.holeLines ?? []), ...outlines.map(({ ring }) => ring)];
   const bounds =
     getEnclosingBounds(paths.flat().map(toCoordinates)) ??
     getBoundsAround(center, UNMAPPED_SITE_RADIUS_KM);

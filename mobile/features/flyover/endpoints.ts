@@ -4,10 +4,8 @@ import { api } from '../../lib/api';
 export const { useCourseShapesQuery } = api.injectEndpoints({
   endpoints: (build) => ({
     courseShapes: build.query<CourseGeometry, string>({
-      query: (courseId) => ({
-        url: `/courses/${courseId}/shapes`,
-        offlineCacheKey: `shapes/${courseId}`,
-      }),
+      // Not stored offline: at about 100 kB a course, shapes would evict the cached scorecards.
+      query: (courseId) => ({ url: `/courses/${courseId}/shapes` }),
     }),
   }),
 });
