@@ -1,12 +1,8 @@
 -- Golfer search
 
-CREATE FUNCTION fold_golfer_name(name text) RETURNS text
-LANGUAGE sql IMMUTABLE PARALLEL SAFE
-RETURN lower(unaccent('unaccent'::regdictionary, name));
-
 -- A space precedes every word, so LIKE '% ma%' matches the start of any of them.
 CREATE INDEX users_search_words ON users
-  USING gin (fold_golfer_name(' ' || display_name || ' ' || handle || ' @' || handle) gin_trgm_ops);
+  USING gin ((' ' || fold_search_text(display_name || ' ' || handle)) gin_trgm_ops);
 
 -- All that one user can see of another.
 CREATE VIEW public_profiles AS

@@ -43,7 +43,7 @@ export function listFriendships(db: Queryable, userId: string) {
       ON peer.id = CASE requester_id WHEN ${userId} THEN addressee_id ELSE requester_id END
     WHERE (requester_id = ${userId} OR addressee_id = ${userId})
       AND status IN ('pending', 'accepted')
-    ORDER BY fold_golfer_name(peer.display_name), peer.id`);
+    ORDER BY fold_search_text(peer.display_name), peer.id`);
 }
 
 export async function listFriendIds(db: Queryable, userId: string) {

@@ -18,13 +18,12 @@ export async function isGolferVisible(db: Queryable, viewerId: string, golferId:
   return rowCount > 0;
 }
 
-/** Matches `query` against the start of the handle, or of any word of the display name. */
+/** Matches the start of any word of the name or handle. Folding removes LIKE's wildcards. */
 export function searchGolfers(db: Queryable, viewerId: string, query: string) {
-  const pattern = `% ${query.replace(/[\\%_]/g, '\\$&').replace(/\s+/g, ' ')}%`;
   return db.queryRows<PublicProfile>(sql`
     SELECT id, display_name, handle, photo_url FROM users
-    WHERE fold_golfer_name(' ' || display_name || ' ' || handle || ' @' || handle)
-        LIKE fold_golfer_name(${pattern})
+    WHERE ' ' || fold_search_text(display_name || ' ' || handle)
+        LIKE '% ' || nullif(fold_search_text(${query}), '') || '%'
       AND ${isVisibleTo(viewerId)}
     ORDER BY handle = ltrim(lower(${query}), '@') DESC, length(display_name), display_name, handle
     LIMIT ${SEARCH_RESULT_LIMIT}`);

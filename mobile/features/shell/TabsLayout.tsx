@@ -1,17 +1,23 @@
 import { Tabs } from 'expo-router/js-tabs';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '../../components';
+import { CountBadge } from '../../components/CountBadge';
 import { colors, fonts } from '../../lib/theme';
+import { appendUnreadCount, useUnreadNotificationCount } from '../notifications';
 
 const TAB_BAR_HEIGHT = 58;
 
-function createTabOptions(title: string, icon: IconName) {
+function createTabOptions(title: string, icon: IconName, unreadCount = 0) {
   return {
     title,
-    tabBarAccessibilityLabel: title,
+    tabBarAccessibilityLabel: appendUnreadCount(title, unreadCount),
     tabBarIcon: ({ focused }: { focused: boolean }) => (
-      <Icon name={icon} size={22} color={focused ? 'accent' : 'faint'} />
+      <>
+        <Icon name={icon} size={22} color={focused ? 'accent' : 'faint'} />
+        <CountBadge count={unreadCount} style={styles.badge} />
+      </>
     ),
   };
 }
@@ -19,6 +25,7 @@ function createTabOptions(title: string, icon: IconName) {
 export function TabsLayout() {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const unreadCount = useUnreadNotificationCount();
   return (
     <Tabs
       backBehavior="history"
@@ -41,7 +48,12 @@ export function TabsLayout() {
       <Tabs.Screen name="rankings" options={createTabOptions(t('tabs.rankings'), 'trophy')} />
       <Tabs.Screen name="tee-times" options={createTabOptions(t('tabs.teeTimes'), 'time')} />
       <Tabs.Screen name="passport" options={createTabOptions(t('tabs.passport'), 'book')} />
-      <Tabs.Screen name="circle" options={createTabOptions(t('tabs.circle'), 'people')} />
+      <Tabs.Screen
+        name="circle"
+        options={createTabOptions(t('tabs.circle'), 'people', unreadCount)}
+      />
     </Tabs>
   );
 }
+
+const styles = StyleSheet.create({ badge: { position: 'absolute', top: -3, right: -12 } });

@@ -1,3 +1,10 @@
-import type { SliceRegistration } from '../../lib/store';
-
-export const socialSlices: SliceRegistration[] = [];
+export { AddFriendScreen } from './AddFriendScreen';
+export { useGetConversationsQuery } from './api/conversations';
+export { useBlockedGolfers, useGetBlocksQuery } from './api/golfers';
+export { CircleMembersScreen } from './CircleMembersScreen';
+export { CircleTabScreen } from './CircleTabScreen';
+export { ConversationAvatar, getConversationTitle, GolferAvatar } from './identity';
+export { GolferSheet } from './GolferSheet';
+export { NewCircleScreen } from './NewCircleScreen';
+export { SelectableRow } from './SelectableRow';
+export { isAccessRefused, UnavailableState } from './UnavailableState';

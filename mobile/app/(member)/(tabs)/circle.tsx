@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '../../../features/shell/NotFoundScreen';
+export { CircleTabScreen as default } from '../../../features/social';

@@ -1,0 +1,1 @@
+export { CircleMembersScreen as default } from '../../../features/social';

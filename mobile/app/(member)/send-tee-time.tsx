@@ -1,0 +1,1 @@
+export { SendTeeTimeScreen as default } from '../../features/chat';
