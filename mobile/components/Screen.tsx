@@ -1,9 +1,10 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
   KeyboardAwareScrollView,
   type KeyboardAwareScrollViewProps,
+  type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { goBack } from '../lib/navigation';
@@ -61,7 +62,7 @@ export function BackButton({ variant }: { variant: 'plain' | 'overlay' }) {
 export function ScreenScrollView({
   contentContainerStyle,
   ...props
-}: KeyboardAwareScrollViewProps) {
+}: KeyboardAwareScrollViewProps & { ref?: Ref<KeyboardAwareScrollViewRef> }) {
   const paddingBottom = useSafeAreaInsets().bottom + spacing.gutter;
   return (
     <KeyboardAwareScrollView

@@ -8,7 +8,7 @@ export const {
   useListRoundsInfiniteQuery,
   useGetRoundQuery,
   useGetPlayedCoursesQuery,
-  useGetNearestClubsQuery,
+  useGetSuggestedClubsQuery,
 } = api.injectEndpoints({
   endpoints: (build) => ({
     listRounds: build.infiniteQuery<RoundsPage, void, string | null>({
@@ -28,7 +28,7 @@ export const {
       query: () => ({ url: '/me/played-courses', offlineCacheKey: 'playedCourses' }),
       providesTags: ['Rounds'],
     }),
-    getNearestClubs: build.query<ClubListResponse, string>({
+    getSuggestedClubs: build.query<ClubListResponse, string>({
       query: (near) => ({
         url: '/clubs',
         params: { near, limit: NEARBY_CLUB_COUNT },

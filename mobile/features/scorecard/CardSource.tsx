@@ -1,4 +1,9 @@
-import type { CourseCard, CourseLayout, LayoutTee } from '@marram/core';
+import {
+  type CourseCard,
+  type CourseLayout,
+  formatCourseTitle,
+  type LayoutTee,
+} from '@marram/core';
 import moment from 'moment';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -31,6 +36,9 @@ export function CardSource({ course, layout, tee }: CardSourceProps) {
   return (
     <Container>
       <Column fill={!isLargeText}>
+        <Text variant="captionStrong" color="secondary">
+          {formatCourseTitle(course)}
+        </Text>
         {[...new Set([...teeCredits, ...courseCredits])].map((credit) => (
           <Text key={credit} variant="caption" color="secondary">
             {credit}

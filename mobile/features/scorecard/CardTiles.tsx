@@ -15,7 +15,13 @@ import { findCourseHandicap, usePlayer } from './usePlayer';
 
 function NumberTile({ value, caption }: { value: number | null; caption: string }) {
   if (!value) return null;
-  return <Tile figure={formatInteger(value)} caption={caption} style={styles.tile} />;
+  return (
+    <Tile
+      figure={formatInteger(value)}
+      caption={caption}
+      style={[styles.tile, styles.numberTile]}
+    />
+  );
 }
 
 function StrokesTile({ tee, onPress }: { tee: LayoutTee; onPress: () => void }) {
@@ -72,5 +78,6 @@ export function CourseTiles({ layout }: { layout: CourseLayout }) {
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, minWidth: 40, paddingHorizontal: 4 },
+  tile: { flexGrow: 1, paddingHorizontal: 4 },
+  numberTile: { flexGrow: 3, minWidth: 48 },
 });

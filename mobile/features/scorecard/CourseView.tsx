@@ -84,6 +84,7 @@ export function CourseView({ scorecard, layout, selection, onChangeSelection }: 
     dispatch(teeSelected({ clubId: course.clubId, id, name }));
     if (gender !== tee?.gender) dispatch(preferencesChanged({ gender }));
     setIsAllTeesChosen(false);
+    setIsStrokesSheetOpen(false);
   }
 
   return (
@@ -106,9 +107,11 @@ export function CourseView({ scorecard, layout, selection, onChangeSelection }: 
           {tee && (
             <TeePicker
               tees={tees}
-              selectedTee={showsAllTees ? null : tee}
-              onSelectTee={selectTee}
-              onSelectAll={hasSeveralTees ? () => setIsAllTeesChosen(true) : undefined}
+              selectedId={showsAllTees ? null : tee.id}
+              lastChipLabel={hasSeveralTees ? t('allTees') : undefined}
+              onSelect={(chosenTee) =>
+                chosenTee ? selectTee(chosenTee) : setIsAllTeesChosen(true)
+              }
             />
           )}
           {showsAllTees ? (

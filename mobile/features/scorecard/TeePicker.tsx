@@ -3,40 +3,43 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Chip, ChipGroup } from '../../components';
 import { spacing } from '../../lib/theme';
-import { TeeChip } from './TeeChip';
+import { formatTeeName } from './format';
+import { TeeSwatch } from './TeeSwatch';
 import { useNearestTee } from './useDefaultTee';
 
 interface TeePickerProps {
   tees: LayoutTee[];
-  /** Null while all tees are shown. */
-  selectedTee: LayoutTee | null;
-  onSelectTee: (tee: LayoutTee) => void;
-  /** Undefined leaves out the "All tees" chip. */
-  onSelectAll?: () => void;
+  /** Adds a chip after the tees, such as "All tees", that stands for null. */
+  lastChipLabel?: string;
+  selectedId: string | null;
+  onSelect: (tee: LayoutTee | null) => void;
 }
 
-export function TeePicker({ tees, selectedTee, onSelectTee, onSelectAll }: TeePickerProps) {
+/** Chips in the tees' colours. A star marks the tee nearest the length that the golfer likes. */
+export function TeePicker({ tees, lastChipLabel, selectedId, onSelect }: TeePickerProps) {
   const { t } = useTranslation('scorecard');
-  const nearestTee = useNearestTee(tees);
+  const nearestTee = useNearestTee(tees.length > 1 ? tees : []);
   return (
     <ChipGroup role="radiogroup" label={t('tees')}>
       {tees.map((tee) => (
-        <TeeChip
+        <Chip
           key={tee.id}
-          tee={tee}
-          isSelected={tee === selectedTee}
-          isNearest={tee === nearestTee && tees.length > 1}
+          role="radio"
+          label={formatTeeName(tee)}
+          leading={<TeeSwatch teeName={tee.name} />}
+          isSelected={tee.id === selectedId}
           style={styles.chip}
-          onPress={() => onSelectTee(tee)}
+          onPress={() => onSelect(tee)}
+          {...(tee === nearestTee && { icon: 'star', hint: t('summary.nearest') })}
         />
       ))}
-      {onSelectAll && (
+      {lastChipLabel !== undefined && (
         <Chip
           role="radio"
-          label={t('allTees')}
-          isSelected={selectedTee === null}
+          label={lastChipLabel}
+          isSelected={selectedId === null}
           style={styles.chip}
-          onPress={onSelectAll}
+          onPress={() => onSelect(null)}
         />
       )}
     </ChipGroup>

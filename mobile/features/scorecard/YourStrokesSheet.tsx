@@ -5,6 +5,7 @@ import {
   type LayoutTee,
   parseHandicapIndex,
 } from '@marram/core';
+import { useEffect } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
@@ -44,7 +45,7 @@ export function YourStrokesSheet({ tees, onSelectTee, onClose }: YourStrokesShee
   const { handicapIndex } = useUser();
   const { lengthUnit } = usePreferences();
   const { typedIndex, preferredLengthYards } = useSelector(selectScorecardState);
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, subscribe } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: {
       index: typedIndex === null ? '' : Math.abs(typedIndex).toFixed(1),
@@ -55,20 +56,33 @@ export function YourStrokesSheet({ tees, onSelectTee, onClose }: YourStrokesShee
     },
   });
 
-  function saveDetails(selectedTee?: LayoutTee): void {
-    void handleSubmit(({ index = null, length = null }) => {
-      const lengthYards = length && convertLength(length, lengthUnit, 'yd');
-      dispatch(playerDetailsChanged({ typedIndex: index, preferredLengthYards: lengthYards }));
-      if (selectedTee) onSelectTee(selectedTee);
-      onClose();
-    })();
-  }
+  // Valid values are saved as they are typed, so the table below follows them.
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback({ values }) {
+          const { data: details } = formSchema.safeParse(values);
+          if (!details) return;
+          const { index = null, length = null } = details;
+          const lengthYards = length && convertLength(length, lengthUnit, 'yd');
+          dispatch(playerDetailsChanged({ typedIndex: index, preferredLengthYards: lengthYards }));
+        },
+      }),
+    [subscribe, dispatch, lengthUnit],
+  );
 
   return (
     <Sheet
       title={t('yours.title')}
       onClose={onClose}
-      footer={<Button variant="primary" label={t('common:save')} onPress={() => saveDetails()} />}
+      footer={
+        <Button
+          variant="primary"
+          label={t('common:done')}
+          onPress={() => void handleSubmit(onClose)()}
+        />
+      }
     >
       {handicapIndex === null ? (
         <>
@@ -108,7 +122,10 @@ export function YourStrokesSheet({ tees, onSelectTee, onClose }: YourStrokesShee
         inputMode="numeric"
         maxLength={4}
       />
-      <TeeSummaryTable title={t('tees')} tees={tees} onSelectTee={saveDetails} />
+      <TeeSummaryTable title={t('tees')} tees={tees} onSelectTee={onSelectTee} />
+      <Text variant="caption" color="faint">
+        {t('yours.explanation')}
+      </Text>
     </Sheet>
   );
 }

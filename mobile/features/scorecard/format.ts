@@ -12,6 +12,7 @@ import { formatQuantity, joinFacts } from '../../lib/format';
 import { i18n } from '../../lib/i18n';
 
 export const UNKNOWN_FIGURE = '–';
+const NO_BREAK_SPACE = '\u00a0';
 
 const t = i18n.getFixedT(null, 'scorecard');
 
@@ -25,7 +26,7 @@ export function formatRating({ rating, slope }: TeeRating): string {
   if (rating === null && slope === null) return t('tiles.unrated');
   // Half of an 18-hole rating can end in 0.05.
   const ratingText = rating?.toFixed(2).replace(/0$/, '');
-  return `${ratingText ?? UNKNOWN_FIGURE} / ${slope ?? UNKNOWN_FIGURE}`;
+  return [ratingText ?? UNKNOWN_FIGURE, '/', slope ?? UNKNOWN_FIGURE].join(NO_BREAK_SPACE);
 }
 
 export function describeRating({ rating, slope }: TeeRating): string {

@@ -19,7 +19,7 @@ import {
 } from '../../../components';
 import { useOrigin } from '../../../lib/location';
 import { useSearchResults } from '../../search';
-import { useGetNearestClubsQuery, useRecentCourses } from '../roundsApi';
+import { useGetSuggestedClubsQuery, useRecentCourses } from '../roundsApi';
 import type { CourseIdentity } from './roundSetup';
 
 interface CoursePickerProps {
@@ -52,7 +52,7 @@ function SuggestedCourses({ onSelect }: CoursePickerProps) {
   const { t } = useTranslation('passport');
   const origin = useOrigin();
   const recentCourses = useRecentCourses();
-  const query = useGetNearestClubsQuery(origin ? formatNearParameter(origin) : skipToken);
+  const query = useGetSuggestedClubsQuery(origin ? formatNearParameter(origin) : skipToken);
   const nearbyCourses = (query.data?.clubs ?? [])
     .flatMap(({ courses, ...club }) =>
       courses.map((course) => ({ ...club, ...course, clubName: club.name })),

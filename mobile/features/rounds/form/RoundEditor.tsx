@@ -3,11 +3,13 @@ import {
   formatCourseTitle,
   getFirstHoleNumber,
   getTotalStrokesLimits,
+  type HoleValues,
   type Round,
 } from '@marram/core';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import {
   Banner,
   Button,
@@ -20,6 +22,7 @@ import {
 } from '../../../components';
 import { useServices } from '../../../lib/services';
 import { showErrorToast } from '../../../lib/toast';
+import { useIsLargeText } from '../../../lib/useIsLargeText';
 import { CardTable, createParRow, createScoreRow } from '../../scorecard';
 import { CourseField } from './CourseField';
 import { createCourseSetup, type RoundSetup, useResolvedSetup } from './roundSetup';
@@ -46,6 +49,8 @@ interface RoundEditorProps {
 export function RoundEditor({ initialSetup, round }: RoundEditorProps) {
   const { t } = useTranslation(['passport', 'common']);
   const { DatePicker } = useServices();
+  const isLargeText = useIsLargeText();
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const [changedSetup, setChangedSetup] = useState<RoundSetup | null>(null);
   const setup = changedSetup ?? initialSetup;
   const resolved = useResolvedSetup(setup, round);
@@ -65,8 +70,14 @@ export function RoundEditor({ initialSetup, round }: RoundEditorProps) {
   const [chosenHoleNumber, setHoleNumber] = useState(1);
   const firstHoleNumber = getFirstHoleNumber(played.holesPlayed);
   const playedScores = getPlayedScores(holeScores, played);
-  const holeNumber =
-    chosenHoleNumber - firstHoleNumber in playedScores ? chosenHoleNumber : firstHoleNumber;
+  const isChosenHolePlayed = playedScores[chosenHoleNumber - firstHoleNumber] !== undefined;
+  const holeNumber = isChosenHolePlayed ? chosenHoleNumber : firstHoleNumber;
+
+  function changeScores(scores: HoleValues): void {
+    setValue('holeScores', scores, AS_EDIT);
+    // Brings the card into view. At large text it is taller than the screen.
+    if (!isLargeText) scrollViewRef.current?.scrollToEnd();
+  }
 
   function showMissingScore(): void {
     const number = entryMode === 'holes' ? findUnscoredHole(holeScores, played) : null;
@@ -94,7 +105,7 @@ export function RoundEditor({ initialSetup, round }: RoundEditorProps) {
         />
       }
     >
-      <ScreenScrollView>
+      <ScreenScrollView ref={scrollViewRef}>
         {refusalReason !== undefined && (
           <Banner tone="bad" icon="alert-circle" message={refusalReason} />
         )}
@@ -148,7 +159,7 @@ export function RoundEditor({ initialSetup, round }: RoundEditorProps) {
           played={played}
           holeScores={holeScores}
           holeNumber={holeNumber}
-          onChangeScores={(scores) => setValue('holeScores', scores, AS_EDIT)}
+          onChangeScores={changeScores}
           onSelectHole={setHoleNumber}
         />
       )}

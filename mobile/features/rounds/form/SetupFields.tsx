@@ -1,9 +1,9 @@
 import { HOLES_PER_ROUND, holesPlayedSchema } from '@marram/core';
 import { useTranslation } from 'react-i18next';
-import { Banner, Chip, ChipGroup, RadioChips, Section, SkeletonCards } from '../../../components';
+import { Banner, RadioChips, Section, SkeletonCards, TextButton } from '../../../components';
 import { preferencesChanged } from '../../../lib/preferences';
 import { useAppDispatch } from '../../../lib/store';
-import { AddTeesButtons, GenderChips, HoleCountChips, NinePicker, TeeChip } from '../../scorecard';
+import { AddTeesButtons, HoleCountChips, NinePicker, TeePicker } from '../../scorecard';
 import { getExclusionMessage } from '../format';
 import type { ResolvedSetup, RoundSetup } from './roundSetup';
 
@@ -18,36 +18,30 @@ function TeeFields({ resolved, onChange }: Omit<SetupFieldsProps, 'setup'>) {
   const dispatch = useAppDispatch();
   const { layout, gender, tees, played } = resolved;
   const exclusionMessage = getExclusionMessage(played);
-  const hasNoTeeSet = played.teeSetId === null;
+  const otherGender = gender === 'men' ? 'women' : 'men';
+
+  function switchGender(): void {
+    dispatch(preferencesChanged({ gender: otherGender }));
+    onChange({ tee: undefined });
+  }
 
   return (
-    <Section title={t('form.tees')}>
-      {tees.length < layout.tees.length && (
-        <GenderChips
-          value={gender}
-          onChange={(value) => {
-            dispatch(preferencesChanged({ gender: value }));
-            onChange({ tee: undefined });
-          }}
-        />
-      )}
+    <Section
+      title={layout.tees.length > 0 ? t(`form.genderTees.${gender}`) : t('form.tees')}
+      action={
+        tees.length < layout.tees.length && (
+          <TextButton label={t(`form.switchGender.${otherGender}`)} onPress={switchGender} />
+        )
+      }
+    >
       {tees.length > 0 && (
-        <ChipGroup role="radiogroup" label={t('form.tees')}>
-          {tees.map((tee) => (
-            <TeeChip
-              key={tee.id}
-              tee={tee}
-              isSelected={tee.id === played.teeSetId}
-              onPress={() => onChange({ tee })}
-            />
-          ))}
-          <Chip
-            role="radio"
-            label={(hasNoTeeSet && played.teeName) || t('form.noTees')}
-            isSelected={hasNoTeeSet}
-            onPress={() => onChange({ tee: null })}
-          />
-        </ChipGroup>
+        <TeePicker
+          tees={tees}
+          selectedId={played.teeSetId}
+          // A round keeps the name of a tee set that was deleted.
+          lastChipLabel={(played.teeSetId === null && played.teeName) || t('form.otherTees')}
+          onSelect={(tee) => onChange({ tee })}
+        />
       )}
       {exclusionMessage !== null && <Banner message={exclusionMessage} />}
       {(played.rating === null || played.slope === null) && (

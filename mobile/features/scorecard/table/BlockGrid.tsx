@@ -58,7 +58,7 @@ function HoleValue({ cell, isCompact }: Density & { cell: CardCell }) {
     return Array.from({ length: value }, (_, index) => <View key={index} style={styles.dot} />);
   }
   return (
-    <ScoreMark overPar={overPar}>
+    <ScoreMark overPar={overPar} isCompact={isCompact}>
       <Text
         variant={row.kind === 'score' ? 'captionStrong' : 'caption'}
         color={value === null || row.kind === 'measured' ? 'secondary' : 'text'}
@@ -74,7 +74,7 @@ function HoleColumn({ column, selection, isCompact }: ColumnProps & Density) {
   return (
     <ColumnFrame column={column} selection={selection} style={styles.holeColumn}>
       <View style={styles.headerCell}>
-        <Text style={styles.title}>{column.title}</Text>
+        <Text style={[styles.title, isCompact && styles.compactTitle]}>{column.title}</Text>
       </View>
       {column.cells.map((cell, index) => (
         <View key={index} style={getCellStyle(cell.row)}>
@@ -89,7 +89,7 @@ function TotalColumn({ column, isCompact }: ColumnProps & Density) {
   return (
     <ColumnFrame column={column} style={styles.totalColumn}>
       <View style={styles.headerCell}>
-        <Text color="accent" style={[styles.title, isCompact && styles.compactText]}>
+        <Text color="accent" style={[styles.title, isCompact && styles.compactTitle]}>
           {column.title}
         </Text>
       </View>
@@ -147,7 +147,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.raised,
   },
   labelColumn: { flex: 1.7 },
-  compactLabelColumn: { flex: 2.1 },
+  compactLabelColumn: { flex: 2 },
   holeColumn: { flex: 1 },
   totalColumn: { flex: 1.5 },
   headerCell: centeredCell,
@@ -156,6 +156,7 @@ const styles = StyleSheet.create({
   headingCell: { backgroundColor: colors.raised },
   title: { fontFamily: fonts.serif, fontSize: 14, lineHeight: 18 },
   label: { flex: 1, paddingLeft: 7, fontFamily: fonts.semibold, fontSize: 11, lineHeight: 13 },
+  compactTitle: { fontSize: 12 },
   compactText: { fontSize: 11, letterSpacing: -0.4 },
   dot: { width: 5, height: 5, borderRadius: radius.round, backgroundColor: colors.accent },
 });

@@ -6,7 +6,7 @@ import { BlockGrid } from './BlockGrid';
 import { arrangeCard } from './cardColumns';
 import type { CardRow } from './cardRows';
 import type { HoleSelection } from './ColumnFrame';
-import { ColumnRow } from './ColumnRow';
+import { HoleRow, TotalRow } from './ColumnRows';
 
 // Window widths in points, divided by the font scale.
 const MIN_GRID_WIDTH = 315;
@@ -43,12 +43,15 @@ export function CardTable({
           {isGrid ? (
             <BlockGrid block={block} selection={selection} isCompact={isCompact} />
           ) : (
-            [...block.holes, block.total].map((column) => (
-              <ColumnRow key={column.title} column={column} selection={selection} />
-            ))
+            <>
+              {block.holes.map((column) => (
+                <HoleRow key={column.number} column={column} selection={selection} />
+              ))}
+              <TotalRow column={block.total} />
+            </>
           )}
           {hasGrandTotal && grandTotal && block === blocks.at(-1) && (
-            <ColumnRow column={grandTotal} />
+            <TotalRow column={grandTotal} />
           )}
         </TableFrame>
       ))}

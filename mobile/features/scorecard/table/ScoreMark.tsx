@@ -3,10 +3,17 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, radius } from '../../../lib/theme';
 
 const MARK_SIZE = 23;
+const COMPACT_MARK_SIZE = 20;
+
+interface ScoreMarkProps extends PropsWithChildren {
+  overPar?: number;
+  isCompact?: boolean;
+}
 
 /** Circles a birdie and squares a bogey, with a double line at two or more from par. */
-export function ScoreMark({ overPar, children }: PropsWithChildren<{ overPar?: number }>) {
-  const size = MARK_SIZE * Math.min(useWindowDimensions().fontScale, 2);
+export function ScoreMark({ overPar, isCompact = false, children }: ScoreMarkProps) {
+  const fontScale = Math.min(useWindowDimensions().fontScale, 2);
+  const size = (isCompact ? COMPACT_MARK_SIZE : MARK_SIZE) * fontScale;
   if (!overPar) return children;
   const shape = overPar < 0 ? styles.circle : styles.square;
   return (

@@ -1,15 +1,10 @@
-import {
-  type HoleValues,
-  type LengthUnit,
-  splitIntoBlocks,
-  sumKnownValues,
-  TEE_SET_LIMITS,
-} from '@marram/core';
+import { type HoleValues, type LengthUnit, splitIntoBlocks, TEE_SET_LIMITS } from '@marram/core';
 import { Fragment, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, TextInput } from 'react-native';
-import { Column, Row, Text } from '../../../components';
-import { colors, fonts, MIN_TOUCH_SIZE, radius } from '../../../lib/theme';
+import { Keyboard, type TextInput } from 'react-native';
+import { Column } from '../../../components';
+import { useIsLargeText } from '../../../lib/useIsLargeText';
+import { GridHeader, GridHoleRow, GridInput, GridTotalRow } from './GridParts';
 import {
   findCellError,
   findNextPosition,
@@ -31,26 +26,10 @@ function getCellKey({ column, holeIndex }: GridPosition): string {
   return `${column}.${holeIndex}`;
 }
 
-function TotalRow(props: { title: string; texts: GridTexts; holeIndexes: number[] }) {
-  const sumColumn = (texts: string[]) =>
-    sumKnownValues(props.holeIndexes.map((index) => parseFigure(texts[index] ?? '')));
-  return (
-    <Row accessible gap="xs" style={styles.totalRow}>
-      <Text variant="captionStrong" color="accent" style={styles.holeColumn}>
-        {props.title}
-      </Text>
-      {GRID_COLUMNS.map((column) => (
-        <Text key={column} variant="captionStrong" color="accent" style={styles.valueColumn}>
-          {column !== 'strokeIndexes' && sumColumn(props.texts[column])}
-        </Text>
-      ))}
-    </Row>
-  );
-}
-
 /** A row of numeric fields for each hole. Focus moves on as soon as a figure is complete. */
 export function HoleGrid({ texts, unit, onChange }: HoleGridProps) {
   const { t } = useTranslation(['scorecard', 'common']);
+  const isLargeText = useIsLargeText();
   const inputsRef = useRef(new Map<string, TextInput | null>());
   const [focusedKey, setFocusedKey] = useState<string | null>(null);
   const holeIndexes = texts.lengths.map((_, index) => index);
@@ -100,28 +79,15 @@ export function HoleGrid({ texts, unit, onChange }: HoleGridProps) {
   function renderCell(position: GridPosition) {
     const { column, holeIndex } = position;
     const key = getCellKey(position);
-    const errorMessage = getErrorMessage(position);
     return (
-      <TextInput
+      <GridInput
         key={key}
         ref={(input) => void inputsRef.current.set(key, input)}
-        aria-label={t('form.cell', { column: titles[column], number: holeIndex + 1 })}
-        accessibilityHint={errorMessage ?? t('form.cellHint', TEE_SET_LIMITS[column])}
+        label={t('form.cell', { column: titles[column], number: holeIndex + 1 })}
+        hint={t('form.cellHint')}
+        error={getErrorMessage(position)}
         value={texts[column][holeIndex]}
-        inputMode="numeric"
-        enterKeyHint="next"
-        submitBehavior="submit"
-        selectTextOnFocus
-        maxLength={4}
-        maxFontSizeMultiplier={2}
-        keyboardAppearance="dark"
-        selectionColor={colors.accent}
-        style={[
-          styles.valueColumn,
-          styles.input,
-          key === focusedKey && styles.focused,
-          errorMessage !== undefined && styles.invalid,
-        ]}
+        isFocused={key === focusedKey}
         onFocus={() => setFocusedKey(key)}
         onBlur={() => setFocusedKey((currentKey) => (currentKey === key ? null : currentKey))}
         onChangeText={(text) => changeCell(position, text)}
@@ -132,47 +98,26 @@ export function HoleGrid({ texts, unit, onChange }: HoleGridProps) {
 
   function renderHole(holeIndex: number) {
     const positions = GRID_COLUMNS.map((column) => ({ column, holeIndex }));
-    const errorMessage = positions.map(getErrorMessage).find(Boolean);
+    const error = positions.map(getErrorMessage).find(Boolean);
     return (
-      <Fragment key={holeIndex}>
-        <Row gap="xs">
-          <Text variant="figure" aria-hidden style={styles.holeColumn}>
-            {holeIndex + 1}
-          </Text>
-          {positions.map(renderCell)}
-        </Row>
-        {errorMessage !== undefined && (
-          <Text role="alert" aria-live="polite" variant="caption" color="bad" align="right">
-            {errorMessage}
-          </Text>
-        )}
-      </Fragment>
+      <GridHoleRow key={holeIndex} number={holeIndex + 1} error={error}>
+        {positions.map(renderCell)}
+      </GridHoleRow>
     );
   }
 
+  const lengthTitle = isLargeText ? t(`common:units.${unit}`) : titles.lengths;
   return (
     <Column gap="xs">
-      <Row gap="xs" aria-hidden>
-        <Text variant="captionStrong" color="secondary" style={styles.holeColumn}>
-          {t('rows.hole')}
-        </Text>
-        {GRID_COLUMNS.map((column) => (
-          <Text
-            key={column}
-            variant="captionStrong"
-            color="secondary"
-            numberOfLines={1}
-            style={styles.valueColumn}
-          >
-            {titles[column]}
-          </Text>
-        ))}
-      </Row>
+      <GridHeader
+        holeTitle={t('rows.hole')}
+        titles={[lengthTitle, titles.pars, titles.strokeIndexes]}
+      />
       {blocks.map((block, index) => (
         <Fragment key={index}>
           {block.map(renderHole)}
           {blocks.length === 2 && (
-            <TotalRow
+            <GridTotalRow
               title={t(index === 0 ? 'rows.out' : 'rows.in')}
               texts={texts}
               holeIndexes={block}
@@ -180,29 +125,7 @@ export function HoleGrid({ texts, unit, onChange }: HoleGridProps) {
           )}
         </Fragment>
       ))}
-      <TotalRow title={t('rows.total')} texts={texts} holeIndexes={holeIndexes} />
+      <GridTotalRow title={t('rows.total')} texts={texts} holeIndexes={holeIndexes} />
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  holeColumn: { flex: 0.9, textAlign: 'center' },
-  valueColumn: { flex: 1, minWidth: 0, textAlign: 'center' },
-  totalRow: { minHeight: 32, borderRadius: radius.chip, backgroundColor: colors.raised },
-  input: {
-    minHeight: MIN_TOUCH_SIZE,
-    padding: 0,
-    borderRadius: radius.chip,
-    borderWidth: 1,
-    borderColor: colors.line,
-    backgroundColor: colors.card,
-    color: colors.text,
-    fontFamily: fonts.regular,
-    fontSize: 15,
-    // The border shows focus.
-    outlineStyle: 'solid',
-    outlineWidth: 0,
-  },
-  focused: { borderColor: colors.accent },
-  invalid: { borderColor: colors.bad },
-});
