@@ -8,6 +8,7 @@ import { formatLongDate } from '../format';
 import { useTeeTimeSearch } from '../teeTimesSlice';
 import type { TeeTimeDay } from './useTeeTimeDay';
 
+const TILE_SIZE = 52;
 const MAX_FONT_SCALE = 1.5;
 
 function DayTile({ date, day }: { date: string; day: TeeTimeDay }) {
@@ -48,7 +49,8 @@ export function DayStrip({ day, children }: PropsWithChildren<{ day: TeeTimeDay 
   const [tilesWidth, setTilesWidth] = useState(0);
   const selectedCenterX =
     spacing.gutter + (tilesWidth * (day.dates.indexOf(day.date) + 0.5)) / day.dates.length;
-  const scrollX = Math.max(0, selectedCenterX - useWindowDimensions().width / 2);
+  const { width } = useWindowDimensions();
+  const scrollX = selectedCenterX + TILE_SIZE < width ? 0 : selectedCenterX - width / 2;
 
   useEffect(() => {
     scrollRef.current?.scrollTo({ x: scrollX });
@@ -81,8 +83,8 @@ const styles = StyleSheet.create({
   scroller: { flexGrow: 0, flexShrink: 0 },
   content: { gap: spacing.xs, paddingHorizontal: spacing.gutter },
   tile: {
-    minWidth: 52,
-    minHeight: 52,
+    minWidth: TILE_SIZE,
+    minHeight: TILE_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: spacing.xs,

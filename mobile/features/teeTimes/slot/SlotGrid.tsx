@@ -80,7 +80,7 @@ export function MoreTile({ kind, hiddenCount, onPress }: MoreTileProps) {
 }
 
 export function SlotGrid({ slots, onSlotPress }: SlotListProps) {
-  const columnCount = Math.max(2, useSlotColumnCount());
+  const columnCount = useSlotColumnCount();
   // Just under 100% in all, so that rounding cannot wrap the last column.
   const width = `${99.9 / columnCount}%` as const;
   return (

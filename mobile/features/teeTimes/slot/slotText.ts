@@ -2,6 +2,7 @@ import {
   type CourseTeeSheet,
   estimateDaylight,
   formatCourseTitle,
+  MAX_PARTY_SIZE,
   type TeeTimeRate,
   type TeeTimeSlot,
 } from '@marram/core';
@@ -42,10 +43,11 @@ export function formatSlotPrice({ priceCents, currency, rates }: TeeTimeSlot): s
 export function formatTileCaption(slot: TeeTimeSlot): string {
   const price = formatSlotPrice(slot);
   if (slot.priceCents === null || slot.rates.length > 1) return price;
+  const spots = t('slot.spots', { count: slot.openSpots });
+  if (slot.openSpots < MAX_PARTY_SIZE) return joinFacts([price, spots]);
   const [rate] = slot.rates;
   if (rate?.holes === 9) return joinFacts([price, i18n.t('holeCount', { count: rate.holes })]);
-  if (rate?.cart === 'included') return joinFacts([price, t('tiles.cartIncluded')]);
-  return joinFacts([price, t('slot.spots', { count: slot.openSpots })]);
+  return joinFacts([price, rate?.cart === 'included' ? t('tiles.cartIncluded') : spots]);
 }
 
 /** "18 holes, walking". Empty when the club said neither. */

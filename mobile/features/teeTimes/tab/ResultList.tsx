@@ -136,7 +136,7 @@ export function ResultList({ area, day, results, onSlotPress }: ResultsProps) {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
-  summary: { rowGap: 0 },
+  summary: { rowGap: 0, marginTop: -spacing.xs },
   summaryText: { flexShrink: 1, paddingVertical: spacing.xs },
   item: { paddingBottom: spacing.md },
   heading: { paddingTop: spacing.xs },

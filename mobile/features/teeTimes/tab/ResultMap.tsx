@@ -1,16 +1,16 @@
 import { formatCourseTitle, getBoundsAround, getEnclosingBounds } from '@marram/core';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Card } from '../../../components';
-import { PinMap } from '../../../components/map';
+import { type MapPin, PinMap, type PinMapHandle } from '../../../components/map';
 import { useDeviceLocation } from '../../../lib/location';
 import { spacing } from '../../../lib/theme';
 import { CourseTimesCard } from './CourseTimesCard';
 import { NoResults } from './NoResults';
 import type { ResultsProps } from './ResultList';
 
-const CARD_HEIGHT = 140;
+const CARD_HEIGHT = 160;
 
 interface ResultMapProps extends ResultsProps {
   /** Shown over the map while a day is loading, so that the camera survives a change of day. */
@@ -20,6 +20,7 @@ interface ResultMapProps extends ResultsProps {
 export function ResultMap({ area, day, results, fallback, onSlotPress }: ResultMapProps) {
   const { t } = useTranslation('teeTimes');
   const { position } = useDeviceLocation();
+  const mapRef = useRef<PinMapHandle>(null);
   const [selectedCourseId, setSelectedCourseId] = useState<string | null>(null);
   const [isExpanded, setIsExpanded] = useState(false);
 
@@ -35,22 +36,24 @@ export function ResultMap({ area, day, results, fallback, onSlotPress }: ResultM
   const courseBounds =
     results.length > 1 ? getEnclosingBounds(results.map(({ course }) => course)) : null;
 
-  function selectCourse(courseId: string | null): void {
-    setSelectedCourseId(courseId);
+  function selectPin(pin: MapPin): void {
+    setSelectedCourseId(pin.id);
     setIsExpanded(false);
+    mapRef.current?.centerOn(pin);
   }
 
   return (
     <View style={styles.container}>
       <PinMap
+        ref={mapRef}
         label={t('results.map')}
         pins={pins}
         initialBounds={courseBounds ?? getBoundsAround(area.near, area.radiusKm)}
         padding={{ bottom: CARD_HEIGHT }}
         selectedPinId={selectedCourseId}
         userPosition={position}
-        onPinPress={(pin) => selectCourse(pin.id)}
-        onMapPress={() => selectCourse(null)}
+        onPinPress={selectPin}
+        onMapPress={() => setSelectedCourseId(null)}
       />
       {selectedResult && (
         <ScrollView style={styles.overlay}>
@@ -74,7 +77,7 @@ export function ResultMap({ area, day, results, fallback, onSlotPress }: ResultM
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1, marginTop: spacing.lg },
+  container: { flex: 1, marginTop: spacing.xs },
   overlay: {
     position: 'absolute',
     right: spacing.lg,

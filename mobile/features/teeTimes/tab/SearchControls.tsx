@@ -2,9 +2,11 @@ import type { CourseTeeSheet } from '@marram/core';
 import { getLocales } from 'expo-localization';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Chip, ChipScroller, Column, IconButton } from '../../../components';
 import { joinFacts } from '../../../lib/format';
 import { usePreferences } from '../../../lib/preferences';
+import { spacing } from '../../../lib/theme';
 import { DayStrip } from '../day/DayStrip';
 import type { TeeTimeDay } from '../day/useTeeTimeDay';
 import { formatPrice, formatWindow } from '../format';
@@ -44,7 +46,7 @@ export function SearchControls({ day, courses }: { day: TeeTimeDay; courses: Cou
 
   return (
     <>
-      <Column gap="md">
+      <Column gap="md" style={styles.controls}>
         <DayStrip day={day}>
           <IconButton
             icon="calendar"
@@ -82,3 +84,7 @@ export function SearchControls({ day, courses }: { day: TeeTimeDay; courses: Cou
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  controls: { paddingBottom: spacing.xs },
+});

@@ -34,6 +34,7 @@ function Results({
   showsMap,
   ...props
 }: ResultsProps & { sheets: TeeSheets; showsMap: boolean }) {
+  const { search } = useTeeTimeSearch();
   // The map frames the area's courses when it mounts, so it waits for the area's first load.
   const [hasLoaded, setHasLoaded] = useState(false);
   if (sheets.courses && !hasLoaded) setHasLoaded(true);
@@ -42,7 +43,8 @@ function Results({
     const fallback = sheets.courses ? null : <QueryFallback query={sheets} skeletonCount={1} />;
     return <ResultMap {...props} fallback={fallback} />;
   }
-  if (sheets.courses) return <ResultList {...props} />;
+  // The key returns the list to its top when the search changes.
+  if (sheets.courses) return <ResultList key={JSON.stringify(search)} {...props} />;
   return (
     <ScreenScrollView contentContainerStyle={styles.fallback}>
       <QueryFallback query={sheets} />
@@ -117,6 +119,6 @@ export function TeeTimesScreen() {
 }
 
 const styles = StyleSheet.create({
-  banner: { marginTop: spacing.md, marginHorizontal: spacing.gutter },
+  banner: { marginVertical: spacing.xs, marginHorizontal: spacing.gutter },
   fallback: { paddingTop: spacing.gutter },
 });

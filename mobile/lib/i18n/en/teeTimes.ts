@@ -67,7 +67,7 @@ export const teeTimes = {
     pin_one: '{{name}}, {{count}} tee time',
     pin_other: '{{name}}, {{count}} tee times',
     map: 'Map of tee times',
-    unavailable: 'Nothing open',
+    unavailable: 'Other courses',
     direct: 'Also nearby · Books direct',
     openClub: 'Opens the club’s page',
     noMatchTitle: 'No times match',
