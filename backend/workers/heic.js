@@ -94,12 +94,30 @@ function addTile({ width, height, shrinkFactor, sums }, tile, left, top) {
 }
 
 /**
- * @param {number} handle
+ * Nothing frees the file or the context, because the process exits after one image.
+ * @param {Uint8Array} bytes
+ */
+function openPrimaryImage(bytes) {
+  const context = libheif._heif_context_alloc();
+  const file = libheif._malloc(bytes.length);
+  memory.HEAPU8.set(bytes, file);
+  libheif._heif_context_read_from_memory_without_copy(errorPointer, context, file, bytes.length, 0);
+  throwOnError();
+  libheif._heif_context_get_primary_image_handle(errorPointer, context, resultPointer);
+  throwOnError();
+  return readField(resultPointer);
+}
+
+/**
+ * Decodes the primary image upright, shrunk by the largest whole factor that keeps its long side at
+ * `minLongSide` or more. Returns null if one tile exceeds `maxTilePixels`. Throws if it is corrupt.
+ * @param {Uint8Array} bytes
  * @param {number} minLongSide
  * @param {number} maxTilePixels
  * @returns {RgbImage | null}
  */
-function decodeTiles(handle, minLongSide, maxTilePixels) {
+export function decodeHeic(bytes, minLongSide, maxTilePixels) {
+  const handle = openPrimaryImage(bytes);
   const { columnCount, rowCount, tileWidth, tileHeight, topOffset, leftOffset } =
     readTiling(handle);
   if (tileWidth * tileHeight > maxTilePixels) return null;
@@ -124,34 +142,4 @@ function decodeTiles(handle, minLongSide, maxTilePixels) {
     pixels[index] = Math.round(sum / shrinkFactor ** 2);
   });
   return { width, height, pixels };
-}
-
-/**
- * Decodes the primary image upright, shrunk by the largest whole factor that keeps its long side at
- * `minLongSide` or more. Returns null if one tile exceeds `maxTilePixels`. Throws if it is corrupt.
- * @param {{ bytes: Uint8Array, minLongSide: number, maxTilePixels: number }} input
- */
-export function decodeHeic({ bytes, minLongSide, maxTilePixels }) {
-  const context = libheif._heif_context_alloc();
-  const file = libheif._malloc(bytes.length);
-  let handle = 0;
-  try {
-    memory.HEAPU8.set(bytes, file);
-    libheif._heif_context_read_from_memory_without_copy(
-      errorPointer,
-      context,
-      file,
-      bytes.length,
-      0,
-    );
-    throwOnError();
-    libheif._heif_context_get_primary_image_handle(errorPointer, context, resultPointer);
-    throwOnError();
-    handle = readField(resultPointer);
-    return decodeTiles(handle, minLongSide, maxTilePixels);
-  } finally {
-    libheif._heif_image_handle_release(handle);
-    libheif._heif_context_free(context);
-    libheif._free(file);
-  }
 }

@@ -37,13 +37,13 @@ export async function storeUpload(
   userId: string,
   temporaryPath: string,
 ): Promise<Media> {
-  const { db, settings, workers } = context;
+  const { db, settings } = context;
   try {
     if ((await countUploadsSince(db, userId, getTimeOneDayAgo(context))) >= MAX_UPLOADS_PER_DAY) {
       const message = `You can upload ${MAX_UPLOADS_PER_DAY} photos a day. Try again tomorrow.`;
       throw new RateLimitError(RETRY_AFTER_SECONDS, message);
     }
-    const image = await convertImage(temporaryPath, workers);
+    const image = await convertImage(temporaryPath);
     // The row precedes the files, so that deleteUnusedMedia finds what a failed write leaves.
     const media = await insertMedia(db, userId, image, context.getCurrentTime());
     await writeMediaFiles(settings.MEDIA_DIR, media.id, image.files);

@@ -5,7 +5,7 @@ import { beforeEach, expect, test } from 'vitest';
 import { getMediaDirectory } from '../../src/gateways/mediaFiles';
 import { deleteUnusedMedia } from '../../src/services/media';
 import { startTestServer } from '../support/testServer';
-import { downloadMedia, uploadPhoto } from './photoFixtures';
+import { downloadMedia, storeMedia } from './photoFixtures';
 
 const server = await startTestServer();
 const { db } = server;
@@ -15,7 +15,7 @@ let owner, club, photo;
 beforeEach(async () => {
   owner = await server.createUser({ displayName: 'Ada Byrne' });
   club = await insertClub(db);
-  photo = await uploadPhoto(owner);
+  photo = await storeMedia(server, owner);
   await addPhoto(owner, photo);
 });
 
@@ -50,12 +50,14 @@ test('adding the same upload again changes nothing', async () => {
 });
 
 test("another user's upload cannot be added", async () => {
-  expect((await addPhoto(visitor, await uploadPhoto(owner))).status).toBe(400);
+  expect((await addPhoto(visitor, await storeMedia(server, owner))).status).toBe(400);
 });
 
 test('a user can add 30 photos to a club', async () => {
   await insertPhotos(29);
-  expect((await addPhoto(owner, await uploadPhoto(owner))).body.error.code).toBe('limit_reached');
+  expect((await addPhoto(owner, await storeMedia(server, owner))).body.error.code).toBe(
+    'limit_reached',
+  );
 });
 
 test('paging returns each photo once', async () => {

@@ -1,5 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import sharp from 'sharp';
+import { insertMedia } from '../../src/db/media';
+import { writeMediaFiles } from '../../src/gateways/mediaFiles';
+import { getMediaUrls } from '../../src/services/media';
 
 const COLOR_NAMES = { '100': 'red', '010': 'green', '001': 'blue', '111': 'white', '000': 'black' };
 const QUADRANT_PIXELS = Buffer.from([255, 0, 0, 0, 255, 0, 0, 0, 255, 255, 255, 255]);
@@ -39,6 +42,18 @@ export function uploadBytes(user, bytes, fieldName = 'file') {
 
 export async function uploadPhoto(user) {
   return (await uploadBytes(user, await createQuadrantImage().jpeg().toBuffer())).body;
+}
+
+/** Stores what an upload leaves behind, without the cost of a conversion. */
+export async function storeMedia({ db, settings }, user) {
+  const media = await insertMedia(
+    db,
+    user.id,
+    { width: 1, height: 1, placeholder: '' },
+    new Date(),
+  );
+  await writeMediaFiles(settings.MEDIA_DIR, media.id, { large: Buffer.from('bytes') });
+  return { ...media, ...getMediaUrls(settings, media.id) };
 }
 
 export async function downloadMedia(server, url) {

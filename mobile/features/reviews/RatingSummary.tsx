@@ -10,15 +10,24 @@ const BAR_HEIGHT = 40;
 const MIN_BAR_HEIGHT = 2;
 // Five 44-point bars beside the average need this much of the screen.
 const SIDE_BY_SIDE_MIN_WIDTH = 375;
+// A count such as "1,250" has to fit above its bar at every text size.
+const COUNT_TEXT_STYLE = { fontSize: 11, lineHeight: 16 };
 
 interface RatingSummaryProps {
   starCounts: number[];
+  /** Says what was reviewed, under the count. */
+  scope?: string;
   selectedStars?: number;
   onStarsPress: (stars: number) => void;
 }
 
 /** The average, and a histogram whose bars are buttons. */
-export function RatingSummary({ starCounts, selectedStars, onStarsPress }: RatingSummaryProps) {
+export function RatingSummary({
+  starCounts,
+  scope,
+  selectedStars,
+  onStarsPress,
+}: RatingSummaryProps) {
   const { t } = useTranslation('club');
   const isNarrow = useWindowDimensions().width < SIDE_BY_SIDE_MIN_WIDTH;
   const isStacked = useIsLargeText() || isNarrow;
@@ -37,6 +46,11 @@ export function RatingSummary({ starCounts, selectedStars, onStarsPress }: Ratin
         <Text variant="caption" color="secondary" align="center">
           {t('reviews.count', { count: rating.count })}
         </Text>
+        {scope !== undefined && (
+          <Text variant="caption" color="faint">
+            {scope}
+          </Text>
+        )}
       </View>
       <View style={styles.histogram}>
         {[...STAR_VALUES].reverse().map((stars) => {
@@ -71,13 +85,10 @@ export function RatingSummary({ starCounts, selectedStars, onStarsPress }: Ratin
   );
 }
 
-// A count such as "1,250" has to fit above its bar at every text size.
-const COUNT_TEXT_STYLE = { fontSize: 11, lineHeight: 16 };
-
 const styles = StyleSheet.create({
   card: { padding: spacing.sm, gap: spacing.xxs },
   sideBySide: { flexDirection: 'row', alignItems: 'center' },
-  averageColumn: { minWidth: 92, alignItems: 'center' },
+  averageColumn: { minWidth: 96, alignItems: 'center' },
   averageRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -19,12 +19,14 @@ export function ReviewsSection({ club }: { club: ClubDetail }) {
   const { t } = useTranslation('club');
   const ownReviews = useOwnReviews(club);
   const { query, reviews, totalCount, isLoaded } = useListedReviews(club, DEFAULT_REVIEW_FILTER);
+  const isCombined = club.rating.count > 0 && totalCount > club.rating.count;
 
   return (
     <Section title={t(reviews[0]?.isFriend ? 'reviews.friendsFirstTitle' : 'reviews.title')}>
       {totalCount > 0 && (
         <RatingSummary
           starCounts={sumStarCounts(listTargets(club))}
+          scope={isCombined ? t('reviews.combined') : undefined}
           onStarsPress={(stars) => openReviewList(club.id, stars)}
         />
       )}

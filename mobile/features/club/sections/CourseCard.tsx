@@ -66,7 +66,7 @@ export function CourseCard({ course, rank }: { course: ClubCourse; rank?: Course
         <Text variant="caption" color="secondary">
           {facts}
         </Text>
-        <Row wrap style={styles.honors}>
+        <Row wrap style={{ rowGap: 0 }}>
           {hasReviews && <RatingLabel rating={course.rating} />}
           {rankLabel !== undefined && (
             <Text variant="caption" color="accent" style={styles.rank}>
@@ -106,7 +106,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.lg,
     paddingRight: spacing.md,
   },
-  honors: { rowGap: 0 },
   rank: { flexShrink: 1 },
   difficulty: { fontSize: 14 },
 });

@@ -17,7 +17,7 @@ export function FriendsSection({ club }: { club: ClubDetail }) {
   const shownFriends = isExpanded ? friends : friends.slice(0, FOLDED_COUNT);
   return (
     <Section title={t('friends.title')}>
-      <Row wrap style={styles.list}>
+      <Row gap="gutter" wrap style={{ rowGap: spacing.sm }}>
         {shownFriends.map(({ id, displayName, photoUrl }) => (
           <Row key={id} style={styles.shrink}>
             <Avatar name={displayName} photoUrl={photoUrl} size={32} />
@@ -38,6 +38,5 @@ export function FriendsSection({ club }: { club: ClubDetail }) {
 }
 
 const styles = StyleSheet.create({
-  list: { columnGap: spacing.gutter },
   shrink: { flexShrink: 1 },
 });

@@ -1,6 +1,6 @@
 import type { ClubDetail, Facility } from '@marram/core';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import {
   Button,
   type ButtonProps,
@@ -13,6 +13,8 @@ import {
 import { FoldedText } from '../../../components/FoldedText';
 import { getDirectionsUrl, getPhoneUrl, openExternalUrl } from '../../../lib/externalLinks';
 import { spacing } from '../../../lib/theme';
+
+const EQUAL_BUTTONS_MIN_WIDTH = 375;
 
 const ACCESS_ICONS = {
   public: 'lock-open',
@@ -53,7 +55,14 @@ export function Overview({ club }: { club: ClubDetail }) {
 }
 
 function LinkButton({ url, ...props }: ButtonProps & { url: string }) {
-  return <Button onPress={() => openExternalUrl(url)} style={styles.action} {...props} />;
+  const isWide = useWindowDimensions().width >= EQUAL_BUTTONS_MIN_WIDTH;
+  return (
+    <Button
+      onPress={() => openExternalUrl(url)}
+      style={[styles.action, isWide && styles.equalAction]}
+      {...props}
+    />
+  );
 }
 
 function FacilityList({ facilities }: { facilities: Facility[] }) {
@@ -61,7 +70,7 @@ function FacilityList({ facilities }: { facilities: Facility[] }) {
   const getName = (facility: Facility) => t(`common:facilities.${facility}`);
   const label = t('facilities', { names: facilities.map(getName).join(', ') });
   return (
-    <Row accessible role="group" aria-label={label} wrap style={styles.facilities}>
+    <Row accessible role="group" aria-label={label} gap="xl" wrap style={{ rowGap: spacing.xs }}>
       {[...new Set(facilities)].map((facility) => (
         <IconLabel key={facility} icon={FACILITY_ICONS[facility]} label={getName(facility)} />
       ))}
@@ -82,7 +91,7 @@ function IconLabel({ icon, label }: { icon: IconName; label: string }) {
 
 const styles = StyleSheet.create({
   // Tighter than a plain button, so that all three share a line at 320 points.
-  action: { flexGrow: 1, minWidth: '24%', gap: 5, paddingHorizontal: 5 },
-  facilities: { columnGap: 14, rowGap: spacing.xs },
+  action: { flexGrow: 1, gap: 5, paddingHorizontal: 5 },
+  equalAction: { minWidth: '32%' },
   label: { flexShrink: 1 },
 });

@@ -50,7 +50,7 @@ export const club = {
     architect: 'Architect',
     yearBuilt: 'Opened',
   },
-  nearby: { title: 'Nearby' },
+  nearby: { title: 'Near this club' },
   source: 'Source: {{credit}}',
   photos: {
     title: 'Photos',
@@ -81,6 +81,7 @@ export const club = {
     count_other: '{{count, number}} reviews',
     courseCount_one: '{{count, number}} course review',
     courseCount_other: '{{count, number}} course reviews',
+    combined: 'club and courses',
     openHint: 'Opens the reviews',
     seeAll: 'All {{count, number}} reviews',
     none: 'No reviews yet',
