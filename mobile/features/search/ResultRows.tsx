@@ -2,6 +2,7 @@ import {
   type CourseResult,
   formatCourseTitle,
   formatLocality,
+  getCountryName,
   getDistanceKm,
   type PlaceResult,
 } from '@marram/core';
@@ -57,7 +58,7 @@ export function PlaceResultRow({
   return (
     <ListRow
       title={postcode === null ? name : `${postcode} ${name}`}
-      subtitle={joinFacts([region ?? regionCode, country])}
+      subtitle={joinFacts([region ?? regionCode, getCountryName(country)])}
       leading={<Icon name="location" size={18} color="secondary" />}
       onPress={() => onSelect({ label: formatLocality({ ...place, town: name }), lat, lng })}
     />

@@ -1,3 +1,5 @@
+import { COUNTRY_NAMES_BY_CODE } from '@marram/core';
+
 /** One word of a query, and what else satisfies it. */
 export interface SearchTerm {
   word: string;
@@ -30,23 +32,13 @@ const SYNONYM_PAIRS = [
 
 const MIN_GENERIC_PREFIX_LENGTH = 3;
 
-function listCountryCodesByName(): Map<string, string> {
-  const names = new Intl.DisplayNames('en', { type: 'region', fallback: 'none' });
-  const letters = [...'ABCDEFGHIJKLMNOPQRSTUVWXYZ'];
-  const codesByName = new Map([
-    ['usa', 'us'],
-    ['uk', 'gb'],
-  ]);
-  for (const code of letters.flatMap((first) => letters.map((second) => first + second))) {
-    const name = names.of(code);
-    // Retired codes, such as DD for Germany, have the name of their successor.
-    const isCurrent = new Intl.Locale(`und-${code}`).region === code;
-    if (name && isCurrent) codesByName.set(name.toLowerCase(), code.toLowerCase());
-  }
-  return codesByName;
-}
-
-const COUNTRY_CODES_BY_NAME = listCountryCodesByName();
+const COUNTRY_CODES_BY_NAME = new Map([
+  ...[...COUNTRY_NAMES_BY_CODE].map(
+    ([code, name]) => [name.toLowerCase(), code.toLowerCase()] as const,
+  ),
+  ['usa', 'us'],
+  ['uk', 'gb'],
+]);
 
 /** The code of the country whose name ends the query and includes words[index]. */
 function findCountryCode(words: string[], index: number): string | undefined {
