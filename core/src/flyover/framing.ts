@@ -22,7 +22,7 @@ import type { CourseGeometry } from './schemas';
 export const MAX_SATELLITE_ZOOM = 18.5;
 /** Degrees clockwise from straight up. The hole runs along the wide view's diagonal. */
 const HOLE_SCREEN_ANGLE = 68;
-const UNMAPPED_SITE_RADIUS_KM = 0.6;
+const UNMAPPED_SITE_RADIUS_KM = 0.5;
 
 /** Rotates clockwise on screen, where y points down. */
 function rotatePoint({ x, y }: Point, degrees: number): Point {

@@ -6,10 +6,10 @@ import { colors, radius, spacing } from '../../lib/theme';
 export function FlyoverHeader({ title, caption }: { title: string; caption: string }) {
   const paddingTop = useSafeAreaInsets().top + spacing.sm;
   return (
-    <Row style={[styles.header, { paddingTop }]}>
+    <Row align="flex-start" style={[styles.header, { paddingTop }]}>
       <BackButton variant="overlay" />
       <View style={styles.panel}>
-        <Text role="heading" variant="figure" numberOfLines={1}>
+        <Text role="heading" variant="figure" numberOfLines={2}>
           {title}
         </Text>
         {caption !== '' && (

@@ -21,7 +21,7 @@ import { createHoleMarkers, createSiteMarker } from './markers';
 
 /** The part of the satellite view below the header. */
 const STAGE_HEIGHT = 196;
-const FRAME_MARGIN = 36;
+const HOLE_MARGIN = 36;
 const FRAMING_DURATION_MS = 700;
 
 interface FlyoverStageProps {
@@ -55,8 +55,9 @@ export function FlyoverStage({
   const [mapSize, setMapSize] = useState<Size | null>(null);
 
   function getOverview(size: Size): MapCamera {
-    const top = size.height - STAGE_HEIGHT + FRAME_MARGIN;
-    const padding = { top, right: FRAME_MARGIN, bottom: FRAME_MARGIN, left: FRAME_MARGIN };
+    const margin = line ? HOLE_MARGIN : spacing.sm;
+    const top = size.height - STAGE_HEIGHT + margin;
+    const padding = { top, right: margin, bottom: margin, left: margin };
     return line ? frameHole(line, size, padding) : frameSite(center, geometry, size, padding);
   }
 
@@ -108,11 +109,12 @@ export function FlyoverStage({
             onFinish={showOverview}
           />
         )}
-        {line && onNextHole && (
+        {line && (
           <IconButton
             variant="overlay"
             icon="play-skip-forward"
             label={t('nextHole')}
+            disabled={!onNextHole}
             onPress={onNextHole}
           />
         )}

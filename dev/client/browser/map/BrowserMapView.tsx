@@ -50,7 +50,8 @@ function SizedMapView({
   }, [map, size]);
 
   useEffect(() => {
-    map?.getSource<GeoJSONSource>('course')?.setData(createCourseFeatures(map.getCenter(), course));
+    if (!map || !course) return;
+    map.getSource<GeoJSONSource>('course')?.setData(createCourseFeatures(map.getCenter(), course));
   }, [map, course]);
 
   useEffect(() => {

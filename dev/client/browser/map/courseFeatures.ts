@@ -12,8 +12,9 @@ import {
 import type { Feature, FeatureCollection, Geometry } from 'geojson';
 
 const MAX_GREEN_DISTANCE_KM = 0.04;
-const TREE_SPACING_METERS = 36;
-const TREE_ROW_COUNT = 110;
+const CLOSE_WOODS = { spacingMeters: 36, rowCount: 110 };
+/** An unmapped course is seen only from high up, where single trees would be specks. */
+const DISTANT_WOODS = { spacingMeters: 150, rowCount: 30 };
 
 function createFeature(kind: string, geometry: Geometry, properties = {}): Feature {
   return { type: 'Feature', geometry, properties: { kind, ...properties } };
@@ -24,17 +25,20 @@ function getNoise(seed: number): number {
   return Math.abs(Math.sin(seed * 12.9898) * 43_758.5453) % 1;
 }
 
-function createTrees(center: Coordinates): Feature[] {
+function createTrees(
+  center: Coordinates,
+  { spacingMeters, rowCount }: typeof CLOSE_WOODS,
+): Feature[] {
   const origin = projectCoordinates(center, 0);
-  const spacing = TREE_SPACING_METERS / getMetersPerPoint(center.lat, 0);
-  return Array.from({ length: TREE_ROW_COUNT ** 2 }, (_, index) => {
-    const column = (index % TREE_ROW_COUNT) - TREE_ROW_COUNT / 2 + 2 * getNoise(index);
-    const row = Math.floor(index / TREE_ROW_COUNT) - TREE_ROW_COUNT / 2 + 2 * getNoise(index + 0.3);
+  const spacing = spacingMeters / getMetersPerPoint(center.lat, 0);
+  return Array.from({ length: rowCount ** 2 }, (_, index) => {
+    const column = (index % rowCount) - rowCount / 2 + 2 * getNoise(index);
+    const row = Math.floor(index / rowCount) - rowCount / 2 + 2 * getNoise(index + 0.3);
     const { lat, lng } = unprojectPoint(
       { x: origin.x + column * spacing, y: origin.y + row * spacing },
       0,
     );
-    const radiusMeters = 5 + 11 * getNoise(index + 0.6);
+    const radiusMeters = spacingMeters * (0.15 + 0.3 * getNoise(index + 0.6));
     return createFeature('tree', { type: 'Point', coordinates: [lng, lat] }, { radiusMeters });
   });
 }
@@ -62,12 +66,12 @@ function createCorridor(line: Position[], shapes: CourseShape[]): Feature[] {
 /** What the satellite style draws in place of imagery. Each feature has a `kind`. */
 export function createCourseFeatures(
   center: Coordinates,
-  { shapes, holeLines }: CourseGeometry = { shapes: [], holeLines: [] },
+  { shapes, holeLines }: CourseGeometry,
 ): FeatureCollection {
   return {
     type: 'FeatureCollection',
     features: [
-      ...createTrees(center),
+      ...createTrees(center, holeLines.length > 0 ? CLOSE_WOODS : DISTANT_WOODS),
       ...holeLines.flatMap((line) => createCorridor(line, shapes)),
       ...shapes.map(({ kind, ring }) =>
         createFeature(kind, { type: 'Polygon', coordinates: [[...ring, ...ring.slice(0, 1)]] }),
