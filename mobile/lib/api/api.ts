@@ -3,7 +3,7 @@ import { selectUserId } from '../session/sessionSlice';
 import type { AppDispatch, AppThunk } from '../store/types';
 import { isTransientError, type RequestError } from './errors';
 import { type ApiRequest, type ApiResult, sendRequest } from './request';
-import { readCachedResponse, writeCachedResponse } from './responseCache';
+import { readCachedResponse, removeCachedResponse, writeCachedResponse } from './responseCache';
 import { CACHE_TAGS } from './tags';
 
 export interface EndpointRequest extends ApiRequest {
@@ -26,6 +26,8 @@ function sendCachedRequest(request: ApiRequest, key: string, signal: AbortSignal
     } else if (isTransientError(result.error)) {
       const response = await readCachedResponse(userId, key).catch(reportError);
       if (response) return { data: { ...response, isOutdated: true } };
+    } else {
+      removeCachedResponse(userId, key).catch(reportError);
     }
     return result;
   };

@@ -5,6 +5,8 @@ import { getStorageKey, removeStoredKeys } from '../store/storageKeys';
 // most 3 bytes, so these limits always leave room for the write queue.
 const MAX_TOTAL_CHARACTERS = 1_500_000;
 const MAX_ENTRY_CHARACTERS = 600_000;
+// Bounds the index, which is itself one stored value.
+const MAX_ENTRY_COUNT = 500;
 
 // Increment when a cached response changes shape. Entries of other versions are never read.
 const RESPONSE_VERSION = 1;
@@ -47,7 +49,7 @@ export function writeCachedResponse(userId: string, key: string, response: unkno
     ];
 
     let totalSize = 0;
-    const keptEntries = newestFirst.filter((entry) => {
+    const keptEntries = newestFirst.slice(0, MAX_ENTRY_COUNT).filter((entry) => {
       totalSize += entry.size;
       return totalSize <= MAX_TOTAL_CHARACTERS;
     });
@@ -59,6 +61,10 @@ export function writeCachedResponse(userId: string, key: string, response: unkno
       [indexKey, JSON.stringify(keptEntries)],
     ]);
   });
+}
+
+export function removeCachedResponse(userId: string, key: string): Promise<void> {
+  return runInSequence(() => AsyncStorage.removeItem(getEntryKey(userId, key)));
 }
 
 export function clearCachedResponses(userId: string): Promise<void> {

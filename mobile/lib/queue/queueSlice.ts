@@ -50,7 +50,7 @@ export const queueSlice = createSlice({
       const earlierDraft = state.drafts.find((draft) => draft.entityId === payload.entityId);
       if (earlierDraft) {
         earlierDraft.body = { ...earlierDraft.body, ...payload.body };
-        earlierDraft.preview = payload.preview;
+        earlierDraft.preview = payload.preview ?? earlierDraft.preview;
       } else {
         state.drafts.push(payload);
       }

@@ -19,11 +19,15 @@ export type WriteOutcome =
   | { status: 'queued' }
   | { status: 'refused'; error: RequestError };
 
-const outcomeResolvers = new Map<string, (outcome: WriteOutcome) => void>();
+/** The submitWrite calls that have not resolved, by write id. `token` identifies their session. */
+const submissions = new Map<
+  string,
+  { token: string | null; resolve(outcome: WriteOutcome): void }
+>();
 
 function resolveOutcome(writeId: string, outcome: WriteOutcome): void {
-  outcomeResolvers.get(writeId)?.(outcome);
-  outcomeResolvers.delete(writeId);
+  submissions.get(writeId)?.resolve(outcome);
+  submissions.delete(writeId);
 }
 
 function sendWrite(write: QueuedWrite): AppThunk<Promise<WriteOutcome>> {
@@ -64,8 +68,9 @@ export function replayQueue(): AppThunk<Promise<void>> {
     }
 
     if (isSameSession()) dispatch(replayStateChanged(false));
-    for (const writeId of [...outcomeResolvers.keys()])
-      resolveOutcome(writeId, { status: 'queued' });
+    submissions.forEach((submission, writeId) => {
+      if (submission.token === token) resolveOutcome(writeId, { status: 'queued' });
+    });
   };
 }
 
@@ -76,10 +81,10 @@ export function replayQueue(): AppThunk<Promise<void>> {
 export function submitWrite(
   write: Omit<QueuedWrite, 'id' | 'createdAt'>,
 ): AppThunk<Promise<WriteOutcome>> {
-  return (dispatch) =>
+  return (dispatch, getState) =>
     new Promise((resolve) => {
       const id = randomUUID();
-      outcomeResolvers.set(id, resolve);
+      submissions.set(id, { token: selectToken(getState()), resolve });
       dispatch(writeQueued({ ...write, id, createdAt: new Date().toISOString() }));
       void dispatch(replayQueue());
     });

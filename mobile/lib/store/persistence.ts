@@ -11,13 +11,22 @@ function getSliceKey(userId: string, sliceName: string): string {
   return getStorageKey(userId, `state/1/${sliceName}`);
 }
 
+/** One corrupt slice must not stop the account from signing in on this device. */
+function parseStoredSlice(json: string | null): unknown {
+  try {
+    return JSON.parse(json ?? 'null');
+  } catch {
+    return null;
+  }
+}
+
 /** The account's stored slices by name, not yet validated. */
 export async function readPersistedState(userId: string): Promise<Record<string, unknown>> {
   const prefix = getSliceKey(userId, '');
   const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
   const state: Record<string, unknown> = {};
   for (const key of keys) {
-    state[key.slice(prefix.length)] = JSON.parse((await AsyncStorage.getItem(key)) ?? 'null');
+    state[key.slice(prefix.length)] = parseStoredSlice(await AsyncStorage.getItem(key));
   }
   return state;
 }
