@@ -1,13 +1,20 @@
-import { Chip, ChipGroup } from './Chip';
+import { Chip, ChipGroup, type ChipProps } from './Chip';
 
 interface RadioChipsProps<Value> {
   label: string;
   options: readonly { value: Value; label: string; count?: number }[];
   value: Value;
   onChange: (value: Value) => void;
+  chipStyle?: ChipProps['style'];
 }
 
-export function RadioChips<Value>({ label, options, value, onChange }: RadioChipsProps<Value>) {
+export function RadioChips<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  chipStyle,
+}: RadioChipsProps<Value>) {
   return (
     <ChipGroup role="radiogroup" label={label}>
       {options.map((option) => (
@@ -18,6 +25,7 @@ export function RadioChips<Value>({ label, options, value, onChange }: RadioChip
           count={option.count}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
+          style={chipStyle}
         />
       ))}
     </ChipGroup>

@@ -17,10 +17,17 @@ jest.mock('react-native-passkeys', () => ({
   create: jest.fn(),
   get: jest.fn(),
 }));
-// expo-router/testing-library installs this mock, which lacks useReducedMotion.
+// expo-router/testing-library installs this mock, which lacks useReducedMotion and the exports that
+// react-native-sortables needs.
 jest.mock('react-native-reanimated/mock', () => ({
   ...jest.requireActual('react-native-reanimated/mock'),
   useReducedMotion: jest.fn(() => false),
+  useAnimatedRef: () => jest.requireActual('react').useRef(null),
+  useFrameCallback: () => ({ setActive: () => undefined }),
+  isWorkletFunction: () => false,
+  makeMutable: (value) => ({ value, modify: () => undefined }),
+  isSharedValue: (candidate) => candidate instanceof Object && 'value' in candidate,
+  LayoutAnimationConfig: ({ children }) => children,
 }));
 jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),

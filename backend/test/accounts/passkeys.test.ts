@@ -117,6 +117,20 @@ test('an attestation format with a certificate chain is refused before it is ver
   expect(server.logLines.join('')).toContain('Unexpected attestation format');
 });
 
+test('an account holds at most 20 passkeys', async () => {
+  const user = await server.createUser();
+  const allOptions = await Promise.all(
+    Array.from({ length: 21 }, () => getRegistrationOptions(user)),
+  );
+  for (const options of allOptions) {
+    await postRegistration(
+      user,
+      createAuthenticator(server.settings.PUBLIC_URL).createRegistration(options),
+    );
+  }
+  expect((await user.api.get('/auth/passkey/credentials')).body.passkeys).toHaveLength(20);
+});
+
 test('a malformed attestation gets 400', async () => {
   const { user, registration } = await createPasskeyUser();
   const response = { clientDataJSON: 'AAAA', attestationObject: 'AAAA' };

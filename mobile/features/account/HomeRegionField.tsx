@@ -5,6 +5,7 @@ import { CardButton, Icon, Text } from '../../components';
 import { LabeledControl } from '../../components/LabeledControl';
 import { colors, radius, spacing } from '../../lib/theme';
 import { type NamedPlace, PlacePickerSheet } from '../search';
+import { DeviceLocationButton } from './DeviceLocationButton';
 
 interface HomeRegionFieldProps {
   place: NamedPlace | null;
@@ -17,6 +18,11 @@ export function HomeRegionField({ place, isInvalid, onChange }: HomeRegionFieldP
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const value = place?.label ?? t('profile.homePlaceholder');
   const hint = t(isInvalid ? 'profile.homeInvalid' : 'profile.homeHint');
+
+  function selectPlace(selectedPlace: NamedPlace) {
+    onChange(selectedPlace);
+    setIsPickerOpen(false);
+  }
 
   return (
     <LabeledControl label={t('profile.home')}>
@@ -43,12 +49,11 @@ export function HomeRegionField({ place, isInvalid, onChange }: HomeRegionFieldP
       {isPickerOpen && (
         <PlacePickerSheet
           title={t('profile.home')}
-          onSelect={(selectedPlace) => {
-            onChange(selectedPlace);
-            setIsPickerOpen(false);
-          }}
+          onSelect={selectPlace}
           onClose={() => setIsPickerOpen(false)}
-        />
+        >
+          <DeviceLocationButton onSelect={selectPlace} />
+        </PlacePickerSheet>
       )}
     </LabeledControl>
   );

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 import { Banner, Column, ScreenScrollView, Text } from '../../components';
+import { BrandMark } from '../../components/BrandMark';
 import { selectSessionEndReason } from '../../lib/session';
 import { spacing } from '../../lib/theme';
 import { DuneScene } from './DuneScene';
@@ -26,6 +27,7 @@ export function SignInScreen() {
     <Column fill style={{ paddingTop: insets.top }}>
       <ScreenScrollView bottomOffset={KEYBOARD_OFFSET} contentContainerStyle={styles.content}>
         <Column align="center" justify="center" gap="xs" style={styles.masthead}>
+          <BrandMark />
           <Text role="heading" variant="display">
             {t('common:appName')}
           </Text>

@@ -1,19 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import {
-  coordinatesSchema,
-  displayNameSchema,
-  formatNearParameter,
-  handleSchema,
-  type User,
-} from '@marram/core';
+import { coordinatesSchema, displayNameSchema, handleSchema } from '@marram/core';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { isRequestError } from '../../lib/api';
 import { userUpdated, useUser } from '../../lib/session';
 import { useAppDispatch } from '../../lib/store';
 import { showErrorToast } from '../../lib/toast';
-import type { NamedPlace } from '../search';
 import { useUpdateProfileMutation } from './accountApi';
+import { getHomePlace } from './homePlace';
 
 const placeSchema = coordinatesSchema.extend({ label: z.string() });
 
@@ -23,11 +17,6 @@ const profileFormSchema = z.object({
   photoUrl: z.string().nullable(),
   home: placeSchema.nullable().pipe(placeSchema),
 });
-
-function getHomePlace({ homeName, homeLat: lat, homeLng: lng }: User): NamedPlace | null {
-  if (lat === null || lng === null) return null;
-  return { label: homeName ?? formatNearParameter({ lat, lng }), lat, lng };
-}
 
 export function useProfileForm() {
   const user = useUser();

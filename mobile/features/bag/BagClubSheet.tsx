@@ -7,23 +7,14 @@ import {
   MAX_BAG_TEXT_LENGTH,
   MAX_LOFT_DEGREES,
 } from '@marram/core';
-import { useState } from 'react';
 import { useController, useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { z } from 'zod';
-import {
-  Button,
-  Column,
-  ConfirmDialog,
-  DiscardDialog,
-  FormTextField,
-  IconButton,
-  RadioChips,
-  Row,
-  Sheet,
-} from '../../components';
+import { Column, FormTextField, RadioChips, Row } from '../../components';
+import { FormSheet } from '../../components/FormSheet';
 import { useIsLargeText } from '../../lib/useIsLargeText';
-import { formatClubTitle } from './bagLabels';
+import { DeleteClubButton } from './DeleteClubButton';
 
 /** The decimal keypad has a comma in many locales. */
 function parseLoft(text: string): number | null {
@@ -55,6 +46,7 @@ function ClubFields({
         }))}
         value={typeField.value}
         onChange={typeField.onChange}
+        chipStyle={styles.typeChip}
       />
       <FormTextField
         control={control}
@@ -126,48 +118,28 @@ export function BagClubSheet({
   onDelete,
   onClose,
 }: BagClubSheetProps) {
-  const { t } = useTranslation(['account', 'common']);
-  const [openDialog, setOpenDialog] = useState<'discard' | 'delete' | null>(null);
+  const { t } = useTranslation();
   const form = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { ...initialFields, loft: String(initialFields.loft ?? '') },
   });
-  const { isDirty } = form.formState;
-  const closeDialog = () => setOpenDialog(null);
+  const { isDirty, isSubmitting } = form.formState;
 
   return (
-    <Sheet
+    <FormSheet
       title={title}
-      headerAction={
-        onDelete && (
-          <IconButton
-            icon="trash"
-            color="bad"
-            label={t('bag.delete')}
-            onPress={() => setOpenDialog('delete')}
-          />
-        )
-      }
-      footer={
-        <Button
-          variant="primary"
-          label={t('common:save')}
-          onPress={() => void form.handleSubmit(onSave)()}
-        />
-      }
-      onClose={isDirty ? () => setOpenDialog('discard') : onClose}
+      submitLabel={t('save')}
+      isSubmitting={isSubmitting}
+      hasUnsavedText={isDirty}
+      onSubmit={form.handleSubmit(onSave)}
+      onClose={onClose}
     >
       <ClubFields form={form} />
-      {openDialog === 'discard' && <DiscardDialog onConfirm={onClose} onCancel={closeDialog} />}
-      {openDialog === 'delete' && onDelete && (
-        <ConfirmDialog
-          title={t('bag.deleteTitle')}
-          message={t('bag.deleteMessage', { title: formatClubTitle(initialFields) })}
-          confirmLabel={t('common:delete')}
-          onConfirm={onDelete}
-          onCancel={closeDialog}
-        />
-      )}
-    </Sheet>
+      {onDelete && <DeleteClubButton club={initialFields} onDelete={onDelete} />}
+    </FormSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  typeChip: { flexGrow: 1, minWidth: '30%' },
+});

@@ -7,6 +7,9 @@ import { Button, Card, CardButton, Column, Icon, Row, Sheet, Text } from '../../
 import { joinFacts } from '../../lib/format';
 import { colors, fonts, spacing } from '../../lib/theme';
 
+// The card stays above the map, which needs the rest of a small screen.
+const MAX_FONT_SCALE = 1.5;
+
 interface RankedByPickerProps {
   lists: RankingList[];
   selectedList: RankingList;
@@ -26,13 +29,13 @@ function SelectedList({ list }: { list: RankingList }) {
   return (
     <Row aria-hidden>
       <Column fill>
-        <Text variant="overline" color="accent">
+        <Text variant="overline" color="accent" maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {t('rankedBy')}
         </Text>
-        <Text variant="figure" numberOfLines={2}>
+        <Text variant="figure" numberOfLines={2} maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {list.name}
         </Text>
-        <Text variant="caption" color="secondary">
+        <Text variant="caption" color="secondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {formatEdition(list)}
         </Text>
       </Column>

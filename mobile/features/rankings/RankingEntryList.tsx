@@ -1,6 +1,6 @@
 import type { RankingEntry } from '@marram/core';
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Column, SectionHeader } from '../../components';
@@ -8,17 +8,24 @@ import { spacing } from '../../lib/theme';
 import { RankingRow } from './RankingRow';
 
 interface RankingEntryListProps {
+  listId: string;
   entries: RankingEntry[];
   header: ReactElement;
   /** Shown when there are no entries. */
   fallback: ReactElement;
 }
 
-export function RankingEntryList({ entries, header, fallback }: RankingEntryListProps) {
+export function RankingEntryList({ listId, entries, header, fallback }: RankingEntryListProps) {
   const { t } = useTranslation('rankings');
   const playedCount = entries.filter((entry) => entry.isPlayed).length;
+  const listRef = useRef<FlashListRef<RankingEntry>>(null);
+
+  // A link from a club page can select another list while this one is scrolled.
+  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [listId]);
+
   return (
     <FlashList
+      ref={listRef}
       data={entries}
       keyExtractor={(entry) => String(entry.rank)}
       renderItem={({ item }) => (

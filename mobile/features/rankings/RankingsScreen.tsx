@@ -49,8 +49,16 @@ function SelectedRanking({ lists, selectedList, isMapShown }: SelectedRankingPro
     <QueryFallback query={query} skeletonCount={6} />
   );
 
-  if (!isMapShown)
-    return <RankingEntryList entries={entries} header={header} fallback={fallback} />;
+  if (!isMapShown) {
+    return (
+      <RankingEntryList
+        listId={selectedList.id}
+        entries={entries}
+        header={header}
+        fallback={fallback}
+      />
+    );
+  }
   return (
     <>
       <View style={styles.mapHeader}>{header}</View>

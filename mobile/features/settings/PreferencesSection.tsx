@@ -1,6 +1,7 @@
 import { distanceUnitSchema, genderSchema, lengthUnitSchema } from '@marram/core';
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { RadioChips, Row, Section, Text } from '../../components';
 import { preferencesChanged, usePreferences } from '../../lib/preferences';
 import { useAppDispatch } from '../../lib/store';
@@ -9,7 +10,7 @@ function PreferenceRow<Value>(props: ComponentProps<typeof RadioChips<Value>>) {
   return (
     <Row wrap justify="space-between">
       <Text>{props.label}</Text>
-      <RadioChips {...props} />
+      <RadioChips chipStyle={styles.chip} {...props} />
     </Row>
   );
 }
@@ -50,3 +51,7 @@ export function PreferencesSection() {
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  chip: { minWidth: 102 },
+});

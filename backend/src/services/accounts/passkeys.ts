@@ -15,6 +15,7 @@ import {
   recordPasskeyUse,
   redeemChallenge,
 } from '../../db/passkeys';
+import { runWithUserLock } from '../../db/userLock';
 import { ConflictError, InvalidInputError, UnauthenticatedError } from '../../errors';
 import { createSession } from '../sessionStore';
 import { getUser } from './profile';
@@ -46,12 +47,16 @@ function logFailedVerification({ logger }: AppContext, error: unknown): null {
   return null;
 }
 
+function assertBelowPasskeyLimit(passkeyCount: number): void {
+  if (passkeyCount >= MAX_PASSKEYS_PER_USER) {
+    throw new ConflictError(`You can keep ${MAX_PASSKEYS_PER_USER} passkeys. Remove one first.`);
+  }
+}
+
 export async function createRegistrationOptions(context: AppContext, userId: string) {
   const user = await getUser(context.db, userId);
   const existingCredentials = await listCredentialIds(context.db, userId);
-  if (existingCredentials.length >= MAX_PASSKEYS_PER_USER) {
-    throw new ConflictError(`You can keep ${MAX_PASSKEYS_PER_USER} passkeys. Remove one first.`);
-  }
+  assertBelowPasskeyLimit(existingCredentials.length);
 
   const options = await generateRegistrationOptions({
     rpName: 'Marram',
@@ -96,7 +101,10 @@ export async function addPasskey(
   if (credential?.id !== registration.id) {
     throw new InvalidInputError('That passkey couldn’t be added. Try again.', 'invalid_passkey');
   }
-  const passkey = await insertPasskey(context.db, userId, credential);
+  const passkey = await runWithUserLock(context.db, userId, async (transaction) => {
+    assertBelowPasskeyLimit((await listCredentialIds(transaction, userId)).length);
+    return insertPasskey(transaction, userId, credential);
+  });
   if (!passkey) throw new ConflictError('That passkey has already been added.');
   return passkey;
 }

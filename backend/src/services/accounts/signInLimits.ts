@@ -16,7 +16,7 @@ const CODE_MAIL_LIMIT: SignInLimit = {
   name: 'code_mails',
   maxCount: 10,
   windowSeconds: HOUR_SECONDS,
-  message: 'We’ve sent too many codes to this address. Use the latest, or try again in an hour.',
+  message: 'We’ve sent too many codes to this address. Try again in an hour.',
 };
 
 const GUESS_LIMITS: SignInLimit[] = [
