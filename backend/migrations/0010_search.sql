@@ -77,7 +77,7 @@ ALTER TABLE places ADD COLUMN lexemes tsvector GENERATED ALWAYS AS (
     population >= 15000
   )
 ) STORED;
-CREATE INDEX ON places USING gin (lexemes) WITH (gin_pending_list_limit = 256);
+CREATE INDEX ON places USING gin (lexemes) WITH (gin_pending_list_limit = 2048);
 
 CREATE FUNCTION index_place_words() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN

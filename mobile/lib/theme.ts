@@ -61,3 +61,14 @@ export const typography = {
   },
 } as const;
 export type TextVariant = keyof typeof typography;
+
+// Titles start large, so they grow less, as in the platforms' own type scales.
+const MAX_TITLE_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.3,
+  title: 1.3,
+  heading: 1.5,
+};
+
+export function getMaxFontScale(variant: TextVariant): number {
+  return MAX_TITLE_SCALES[variant] ?? 2;
+}

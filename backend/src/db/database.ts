@@ -3,6 +3,8 @@ import type { Sql } from 'sql-template-tag';
 import { StartupError } from '../errors';
 
 const POOL_SIZES = { auto: 10, force_generic_plan: 6 };
+const MAX_TRANSACTION_ATTEMPTS = 3;
+const DEADLOCK_DETECTED = '40P01';
 const CONNECTION_TIMEOUT_MS = 5000;
 // Bounds the plans that each connection caches. Further statements run unprepared.
 const MAX_PREPARED_STATEMENTS = 600;
@@ -29,6 +31,7 @@ export interface Database extends Queryable {
    * parameters. For hot reads whose best plan does not depend on those parameters.
    */
   withGenericPlans: Queryable;
+  /** After a deadlock, `callback` runs again in a new transaction. */
   runTransaction<Result>(callback: (transaction: Queryable) => Promise<Result>): Promise<Result>;
   close(): Promise<void>;
 }
@@ -88,6 +91,28 @@ function createQueryable(connection: pg.Pool | pg.PoolClient): Queryable {
   };
 }
 
+async function runTransaction<Result>(
+  pool: pg.Pool,
+  callback: (transaction: Queryable) => Promise<Result>,
+): Promise<Result> {
+  for (let attempt = 1; ; attempt += 1) {
+    const client = await pool.connect();
+    try {
+      await client.query('BEGIN');
+      const result = await callback(createQueryable(client));
+      await client.query('COMMIT');
+      return result;
+    } catch (error) {
+      // ROLLBACK fails only on a dead connection, where the original error is the useful one.
+      await client.query('ROLLBACK').catch(() => undefined);
+      const isDeadlock = error instanceof pg.DatabaseError && error.code === DEADLOCK_DETECTED;
+      if (!isDeadlock || attempt === MAX_TRANSACTION_ATTEMPTS) throw error;
+    } finally {
+      client.release();
+    }
+  }
+}
+
 export function toConnectionError(error: unknown): StartupError {
   // A refused connection to localhost is an AggregateError with a code and an empty message.
   const { message, code } = error as NodeJS.ErrnoException;
@@ -137,21 +162,7 @@ export async function connectDatabase(
     ...createQueryable(pool),
     pool,
     withGenericPlans: createQueryable(genericPlanPool),
-    async runTransaction(callback) {
-      const client = await pool.connect();
-      try {
-        await client.query('BEGIN');
-        const result = await callback(createQueryable(client));
-        await client.query('COMMIT');
-        return result;
-      } catch (error) {
-        // ROLLBACK fails only on a dead connection, where the original error is the useful one.
-        await client.query('ROLLBACK').catch(() => undefined);
-        throw error;
-      } finally {
-        client.release();
-      }
-    },
+    runTransaction: (callback) => runTransaction(pool, callback),
     async close() {
       await Promise.all([pool.end(), genericPlanPool.end()]);
     },

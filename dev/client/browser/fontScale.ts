@@ -1,8 +1,8 @@
+import { getMaxFontScale, typography } from '@marram/mobile/lib/theme';
 import { Dimensions } from 'react-native';
 
-// Mirrors the maxFontSizeMultiplier that the kit's Text gives to titles.
-const MAX_TITLE_SCALE = 1.3;
-const TITLE_MIN_SIZES = { 'font-size': 26, 'line-height': 32 };
+const STYLE_KEYS = { 'font-size': 'fontSize', 'line-height': 'lineHeight' } as const;
+const TITLE_VARIANTS = ['title', 'heading'] as const;
 
 /**
  * Browsers have no system text size, so this scales the text rules of StyleSheet.create. Inline
@@ -17,9 +17,10 @@ export function emulateFontScale(fontScale: number): void {
     for (const rule of sheet?.cssRules ?? []) {
       if (!(rule instanceof CSSStyleRule) || scaledRules.has(rule)) continue;
       scaledRules.add(rule);
-      for (const [property, titleMinSize] of Object.entries(TITLE_MIN_SIZES)) {
+      for (const [property, styleKey] of Object.entries(STYLE_KEYS)) {
         const size = parseFloat(rule.style.getPropertyValue(property));
-        const scale = size >= titleMinSize ? Math.min(fontScale, MAX_TITLE_SCALE) : fontScale;
+        const variant = TITLE_VARIANTS.find((name) => size >= typography[name][styleKey]);
+        const scale = Math.min(fontScale, getMaxFontScale(variant ?? 'body'));
         if (size > 0) rule.style.setProperty(property, `${size * scale}px`);
       }
     }
