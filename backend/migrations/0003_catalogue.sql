@@ -83,11 +83,19 @@ CREATE TABLE courses (
   second_nine_id uuid REFERENCES courses,
   source_codes text[] NOT NULL DEFAULT '{editor}',
   CHECK ((first_nine_id IS NULL) = (second_nine_id IS NULL)),
+  CHECK (id NOT IN (first_nine_id, second_nine_id)),
   UNIQUE (club_id, id)
 );
 CREATE INDEX ON courses USING gist (earth_point);
 CREATE INDEX ON courses (first_nine_id) WHERE first_nine_id IS NOT NULL;
 CREATE INDEX ON courses (second_nine_id) WHERE second_nine_id IS NOT NULL;
+
+-- True for [[lng, lat], ...] with at least two positions.
+CREATE FUNCTION is_position_list(positions jsonb) RETURNS boolean
+LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN jsonb_array_length(positions) >= 2 AND jsonb_array_length(positions) = jsonb_array_length(
+  jsonb_path_query_array(positions, 'strict $[*] ? (@.size() == 2 && @[0].abs() <= 180 && @[1].abs() <= 90)')
+);
 
 CREATE TABLE holes (
   id uuid NOT NULL DEFAULT gen_random_uuid(),
@@ -96,7 +104,7 @@ CREATE TABLE holes (
   par integer CHECK (par BETWEEN 3 AND 7),
   stroke_index integer CHECK (stroke_index BETWEEN 1 AND 36),
   -- [[lng, lat], ...] from the tee, through each bend, to the green.
-  line jsonb CHECK (jsonb_array_length(line) >= 2),
+  line jsonb CHECK (is_position_list(line)),
   PRIMARY KEY (course_id, number)
 );
 

@@ -1,4 +1,4 @@
-import type { Coordinates, Position } from '@marram/core';
+import { type Coordinates, type Position, wrapLongitude } from '@marram/core';
 
 /** The centre of the bounding box. */
 export function getCenter(positions: readonly Position[]): Coordinates {
@@ -17,14 +17,21 @@ export function roundDegrees(degrees: number): number {
   return Math.round(degrees * 1e6) / 1e6;
 }
 
-/** Ray casting. */
-export function isInsideRing({ lat, lng }: Coordinates, ring: readonly Position[]): boolean {
-  let isInside = false;
-  ring.forEach(([toLng, toLat], index) => {
-    const [fromLng, fromLat] = ring.at(index - 1) as Position;
-    if (fromLat > lat === toLat > lat) return;
-    const crossingLng = fromLng + ((lat - fromLat) / (toLat - fromLat)) * (toLng - fromLng);
-    if (lng < crossingLng) isInside = !isInside;
-  });
-  return isInside;
+export type Edge = [from: Position, to: Position];
+
+export function listEdges(path: readonly Position[]): Edge[] {
+  return path.slice(1).map((to, index) => [path[index] as Position, to]);
+}
+
+/** Whether the edge crosses the meridian of `point` to the north of it. */
+function passesNorthOf({ lat, lng }: Coordinates, [from, to]: Edge): boolean {
+  const fromOffset = wrapLongitude(from[0] - lng);
+  const toOffset = wrapLongitude(to[0] - lng);
+  if (fromOffset > 0 === toOffset > 0 || Math.abs(fromOffset - toOffset) > 180) return false;
+  return from[1] + (fromOffset / (fromOffset - toOffset)) * (to[1] - from[1]) > lat;
+}
+
+/** Ray casting. `edges` form closed rings, and a ring inside another is a hole. */
+export function isEnclosed(point: Coordinates, edges: readonly Edge[]): boolean {
+  return edges.filter((edge) => passesNorthOf(point, edge)).length % 2 === 1;
 }

@@ -1,10 +1,10 @@
 import { getDistanceKm } from '@marram/core';
 import { groupBy } from '../collections';
-import { compareNames, isCountryClub, isSameName, Similarity } from '../names/compare';
+import { compareNames, isCountryClub, Similarity } from '../names/compare';
 import { getWording } from '../names/words';
 import { compareHoleValues, isSameCard } from '../normalize/cards';
 import { SpatialIndex } from '../spatialIndex';
-import { hasOtherContact, sharesContact } from './contacts';
+import { hasOtherContact, hasSameCourseName, sharesContact } from './evidence';
 import type { ListingGroup, NamedListing } from './model';
 import { CLUB_RADIUS_KM } from './nameParts';
 
@@ -70,11 +70,9 @@ function findPairs(listings: readonly NamedListing[]): Pair[] {
 }
 
 function isExactMatch({ a, b, distanceKm, similarity }: Pair): boolean {
-  if (similarity === Similarity.subset && a.course && b.course) {
+  if (similarity === Similarity.subset) {
     // "Bethpage Black" and "Black at Bethpage State Park".
-    return (
-      a.source !== b.source && isSameName(a.course, b.course) && distanceKm <= DUPLICATE_RADIUS_KM
-    );
+    return a.source !== b.source && hasSameCourseName(a, b) && distanceKm <= DUPLICATE_RADIUS_KM;
   }
   if (similarity !== Similarity.same) return false;
   if (sharesContact(a, b) || isSameCard(a.card, b.card)) return true;

@@ -1,4 +1,4 @@
-import { findUniqueBest } from '../collections';
+import { findUniqueBest, getOnlyItem } from '../collections';
 import { createNote, type Note } from '../model';
 import {
   compareNames,
@@ -82,6 +82,8 @@ function findGroupOfUnnamed(listing: NamedListing, groups: ListingGroup[]): Plac
   if (mainCourse) return mainCourse;
   if (fullCourses.length === 0 || listing.teeSet) return 'new course';
 
+  // A mapped 18 beside OpenStreetMap's "Wee Course" is the main course.
+  if (listing.lines && getOnlyItem(fullCourses)?.[0].source === 'osm') return 'new course';
   // Beside three or more named courses, a further card is a mix of their nines.
   const hasOwnCard =
     listing.source === 'opengolfapi' &&

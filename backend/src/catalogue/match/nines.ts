@@ -1,4 +1,4 @@
-import { findBest, sumValues } from '../collections';
+import { findBest, groupBy, sumValues } from '../collections';
 import { type Card, createNote, type Note } from '../model';
 import { createName, isSameName, type Name } from '../names/compare';
 import { compareHoleValues, countKnown, fillGaps, hasConflict } from '../normalize/cards';
@@ -6,12 +6,14 @@ import type { Course } from './model';
 
 const MIN_EQUAL_PARS = 6;
 
-/** One reading of a course's name and card as a nine's. */
+/** Half of a course's name and card, read as a nine's. */
 interface Half {
   course: Course;
   name: Name;
   card: Card;
 }
+
+type Reading = [Half, Half];
 
 function createCard(holeCount: number, pars: Card['pars'], strokeIndexes: Card['pars']): Card {
   const par = countKnown(pars) === holeCount ? sumValues(pars) : undefined;
@@ -38,7 +40,7 @@ function getPairTokens(course: Course, courses: readonly Course[]): string[] {
 }
 
 /** Every way to read "Coyote Run Eldorado" as two nines. */
-function listReadings(course: Course, courses: readonly Course[]): [Half, Half][] {
+function listReadings(course: Course, courses: readonly Course[]): Reading[] {
   if ((course.card.holeCount ?? 18) !== 18 || course.sourceCodes.length === 0) return [];
   const tokens = getPairTokens(course, courses);
   const createHalf = (nameTokens: string[], start: number): Half => ({
@@ -58,19 +60,48 @@ function listReadings(course: Course, courses: readonly Course[]): [Half, Half][
     ]);
 }
 
-/** Positive if both names recur in the club, or one recurs with the same pars. */
-function scoreReading(reading: [Half, Half], halves: readonly Half[]): number {
-  const recurrences = reading.map((half) =>
-    halves.filter((other) => other.course !== half.course && isSameName(other.name, half.name)),
+function findRecurrences(half: Half, halves: readonly Half[]): Half[] {
+  return halves.filter(
+    (other) => other.course !== half.course && isSameName(other.name, half.name),
   );
-  const confirmedHalves = reading.filter((half, index) =>
-    recurrences[index]?.some((other) => {
+}
+
+/** The readings whose names form a closed chain: Red White, White Blue, Blue Red. */
+function findChainedReadings(readings: Reading[], nines: readonly Half[]): Reading[] {
+  const halves = [...readings.flat(), ...nines];
+  const chained = readings.filter((reading) =>
+    reading.every((half) => findRecurrences(half, halves).length > 0),
+  );
+  return chained.length === readings.length ? chained : findChainedReadings(chained, nines);
+}
+
+/** The courses that are two nines, as shown by their names or by a half that recurs with its pars. */
+function findPairs(courses: readonly Course[]): Reading[] {
+  const readings = courses.flatMap((course) => listReadings(course, courses));
+  const nines = courses.flatMap((course) =>
+    course.name && course.card.holeCount === 9
+      ? { course, name: course.name, card: course.card }
+      : [],
+  );
+  const halves = [...readings.flat(), ...nines];
+  const chainedReadings = findChainedReadings(readings, nines);
+  const recursWithPars = (half: Half) =>
+    findRecurrences(half, halves).some((other) => {
       const { equalCount, differentCount } = compareHoleValues(half.card.pars, other.card.pars);
       return equalCount >= MIN_EQUAL_PARS && differentCount === 0;
-    }),
+    });
+  // The reading that explains more of the name wins: "Fox Run" and "Elm" over "Fox" and "Run Elm".
+  const getScore = (reading: Reading) =>
+    sumValues(
+      reading.map((half) =>
+        chainedReadings.includes(reading) || recursWithPars(half) ? half.name.text.length : 0,
+      ),
+    );
+
+  const supportedReadings = readings.filter((reading) => getScore(reading) > 0);
+  return [...groupBy(supportedReadings, ([half]) => half.course).values()].flatMap((group) =>
+    findBest(group, getScore).slice(0, 1),
   );
-  const bothRecur = recurrences.every((others) => others.length > 0);
-  return sumValues((bothRecur ? reading : confirmedHalves).map(({ name }) => name.text.length));
 }
 
 function createNine({ course, name }: Half, halves: readonly Half[], blank?: Course): Course {
@@ -113,20 +144,8 @@ function reconcileWithNines(course: Course, nines: [Course, Course], notes: Note
 /** Adds the nines behind "Red White", "White Blue" and "Blue Red", and links each pair to them. */
 export function linkNines(courses: Course[], notes: Note[]): Course[] {
   if (courses.length < 2) return courses;
-  const readingsByCourse = courses.map((course) => listReadings(course, courses));
+  const pairs = findPairs(courses);
   const nines = courses.filter(({ card }) => card.holeCount === 9);
-  const possibleHalves = [
-    ...readingsByCourse.flat(2),
-    ...nines.flatMap((course) =>
-      course.name ? { course, name: course.name, card: course.card } : [],
-    ),
-  ];
-  const pairs = readingsByCourse.flatMap((readings) =>
-    findBest(readings, (reading) => scoreReading(reading, possibleHalves))
-      .filter((reading) => scoreReading(reading, possibleHalves) > 0)
-      .slice(0, 1),
-  );
-
   const halves = pairs.flat();
   const findHalves = (name: Name | null) =>
     halves.filter((half) => name && isSameName(name, half.name));

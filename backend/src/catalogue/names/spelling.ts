@@ -13,7 +13,7 @@ const PUNCTUATION_REPAIRS: [RegExp, string][] = [
   [/\b(No|St|Mt|Ft|Dr|Jr) (?=\w)/g, '$1. '],
   [new RegExp(`\\b(Golf|Yacht|Resort) (?=(${AMENITY}) (Club|Resort|Center)\\b)`), '$1 & '],
   [/\b(Resort|Club) (?=(Spa|Casino|Lodge|Hotel|Conference Center)\b)/g, '$1 & '],
-  [/\b(Inn|Resort|Hotel) (?=(Golf |Country )Club\b)|\b(Inn) (?=Club\b)/, '$1$3 & '],
+  [/\b(Inn|Resort|Hotel|(?<!Elks )Lodge) (?=(Golf |Country )Club\b)|\b(Inn) (?=Club\b)/, '$1$3 & '],
   [/\b(Golf(?= Tennis)|Pitch(?= Putt)) /, '$1 & '],
 ];
 
@@ -22,7 +22,7 @@ export function tidyName(text: string): string {
   return text
     .replace(/[™®©]/g, '')
     .normalize('NFKC')
-    .replace(/,? (Inc|LLC|Ltd)\b\.?/gi, '')
+    .replace(/[, ]+(Inc|LLC|Ltd)\b\.?/gi, '')
     .replace(/^"([^"]+)"$/, '$1')
     .replace(/\b[Gg]olf (course|club)$/, (words) =>
       words.replace(/\b\w/g, (letter) => letter.toUpperCase()),

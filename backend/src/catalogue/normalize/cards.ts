@@ -1,6 +1,7 @@
 import { getDistanceKm, type Position, toCoordinates } from '@marram/core';
 import { isPresent, sumValues } from '../collections';
 import { type Card, createNote, type HoleValues, type Listing, type Note } from '../model';
+import { listEdges } from '../polygons';
 
 const MAX_HOLE_COUNT = 36;
 const STANDARD_HOLE_COUNTS = [9, 18];
@@ -79,9 +80,11 @@ function isPlausibleLength({ holeCount, par, lengthYards }: Card): boolean {
 }
 
 function getLineMetres(line: readonly Position[]): number {
-  const points = line.map(toCoordinates);
   return (
-    1000 * sumValues(points.map((point, index) => getDistanceKm(point, points[index - 1] ?? point)))
+    1000 *
+    sumValues(
+      listEdges(line).map(([from, to]) => getDistanceKm(toCoordinates(from), toCoordinates(to))),
+    )
   );
 }
 

@@ -25,11 +25,6 @@ function toTownKey(name: string): string {
     .replace(/^(town|city|village) of | (charter )?township$|[\s.-]/g, '');
 }
 
-/** Open water has a nautical time zone. */
-export function isAtSea({ lat, lng }: Coordinates): boolean {
-  return lookUpTimeZone(lat, lng).startsWith('Etc/');
-}
-
 export class Gazetteer {
   private readonly index: SpatialIndex<Place>;
   private readonly placesByName: Map<string, Place[]>;

@@ -1,7 +1,7 @@
 import { type Coordinates, type CourseShape, type Position, toCoordinates } from '@marram/core';
 import { findBest, groupBy, isPresent } from '../collections';
 import { createNote, EMPTY_CARD, type HoleFeature, type Listing, type Note } from '../model';
-import { getCenter, isInsideRing } from '../polygons';
+import { getCenter, isEnclosed, listEdges } from '../polygons';
 import { SpatialIndex } from '../spatialIndex';
 import { countKnown, hasDuplicates } from './cards';
 
@@ -13,7 +13,7 @@ const SAMPLES_PER_SEGMENT = 8;
 type Hole = HoleFeature & Coordinates;
 
 function isInsideOutline(point: Coordinates, { outline = [] }: Listing): boolean {
-  return outline.some((ring) => isInsideRing(point, ring));
+  return outline.some((ring) => isEnclosed(point, listEdges(ring)));
 }
 
 function toHole(feature: HoleFeature): Hole {
@@ -108,13 +108,12 @@ export function attachHoles(
 }
 
 function sampleLine(line: readonly Position[]): Coordinates[] {
-  return line.slice(1).flatMap(([toLng, toLat], index) => {
-    const [fromLng, fromLat] = line[index] as Position;
-    return Array.from({ length: SAMPLES_PER_SEGMENT + 1 }, (_, step) => ({
+  return listEdges(line).flatMap(([[fromLng, fromLat], [toLng, toLat]]) =>
+    Array.from({ length: SAMPLES_PER_SEGMENT + 1 }, (_, step) => ({
       lat: fromLat + ((toLat - fromLat) * step) / SAMPLES_PER_SEGMENT,
       lng: fromLng + ((toLng - fromLng) * step) / SAMPLES_PER_SEGMENT,
-    }));
-  });
+    })),
+  );
 }
 
 /** Gives each green, fairway, tee, bunker and pond to the course with the nearest hole line. */

@@ -2,10 +2,20 @@ import { type Coordinates, getDistanceKm } from '@marram/core';
 import { findBest, groupBy } from '../collections';
 import { createNote, type Listing, type Note } from '../model';
 import { createName } from '../names/compare';
-import { type Gazetteer, isAtSea, TOWN_RADIUS_KM } from './gazetteer';
+import { getCoastline } from './coastline';
+import { type Gazetteer, TOWN_RADIUS_KM } from './gazetteer';
 
 const SAME_SITE_RADIUS_KM = 3;
-const COASTAL_RADIUS_KM = 15;
+// The coastline is coarse and lacks small islands, on which only OpenGolfAPI lists no courses.
+const OPEN_GOLF_API_SHORE_MARGIN_KM = 10;
+const SHORE_MARGIN_KM = 100;
+
+function isAtSea(listing: Listing, gazetteer: Gazetteer): boolean {
+  const marginKm =
+    listing.source === 'opengolfapi' ? OPEN_GOLF_API_SHORE_MARGIN_KM : SHORE_MARGIN_KM;
+  if (!getCoastline().isOffshore(listing, marginKm)) return false;
+  return gazetteer.findNearby(listing).every((place) => getDistanceKm(listing, place) > marginKm);
+}
 
 function findNearest(listings: readonly Listing[], center: Coordinates, radiusKm: number) {
   const [nearest] = findBest(listings, (listing) => -getDistanceKm(center, listing));
@@ -43,16 +53,14 @@ export function correctPositions(listings: Listing[], gazetteer: Gazetteer, note
       const details = { ...listing.details, address: undefined };
       return { ...moved, town: undefined, postcode: undefined, details };
     }
-    if (!postcode || !listing.osmId || isAtSea(listing)) return listing;
+    if (!postcode || !listing.osmId || isAtSea(listing, gazetteer)) return listing;
     const moved = { ...listing, lat: postcode.lat, lng: postcode.lng };
     notes.push(createNote('Position approximate: moved to the centre of its postcode', moved));
     return moved;
   }
 
   function isOnLand(listing: Listing): boolean {
-    if (!isAtSea(listing)) return true;
-    const [place] = gazetteer.findNearby(listing);
-    if (place && getDistanceKm(listing, place) <= COASTAL_RADIUS_KM) return true;
+    if (!isAtSea(listing, gazetteer)) return true;
     notes.push(createNote('Row set aside: it lies at sea', listing));
     return false;
   }

@@ -66,12 +66,15 @@ function selectReader(text: string): (text: string) => FileContent {
 }
 
 /** Detects the format from the content. Throws a RefusedFileError. */
-export async function readSourceFile(path: string): Promise<FileContent> {
-  const text = await readText(path).catch(toRefusal);
+export function readSourceText(text: string): FileContent {
   if (!/\S/.test(text)) throw new RefusedFileError('The file is empty.');
   try {
     return selectReader(text)(text);
   } catch (error) {
     throw error instanceof CsvError ? new RefusedFileError(error.message) : error;
   }
+}
+
+export async function readSourceFile(path: string): Promise<FileContent> {
+  return readSourceText(await readText(path).catch(toRefusal));
 }

@@ -49,7 +49,10 @@ export const TABLES = {
       ...createGroups('club_id', 'name', 'holes', 'par', 'length_yards', 'source_codes'),
     ],
     prepareStatements: [
-      sql`DELETE FROM incoming_courses WHERE NOT EXISTS (SELECT FROM clubs WHERE clubs.id = club_id)`,
+      sql`
+        DELETE FROM incoming_courses AS incoming
+        WHERE NOT EXISTS (SELECT FROM clubs WHERE id = incoming.club_id)
+          AND NOT EXISTS (SELECT FROM courses WHERE id = incoming.id)`,
       sql`
         UPDATE incoming_courses SET first_nine_id = NULL, second_nine_id = NULL
         WHERE ARRAY[first_nine_id, second_nine_id]

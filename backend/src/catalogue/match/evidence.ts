@@ -1,3 +1,4 @@
+import { isSameName } from '../names/compare';
 import type { NamedListing } from './model';
 
 export function sharesContact(a: NamedListing, b: NamedListing): boolean {
@@ -10,4 +11,8 @@ export function sharesContact(a: NamedListing, b: NamedListing): boolean {
 /** Whether both have a website, and neither it nor the phone number is shared. */
 export function hasOtherContact(a: NamedListing, b: NamedListing): boolean {
   return a.websiteHost !== undefined && b.websiteHost !== undefined && !sharesContact(a, b);
+}
+
+export function hasSameCourseName(a: NamedListing, b: NamedListing): boolean {
+  return a.course !== null && b.course !== null && isSameName(a.course, b.course);
 }
