@@ -57,7 +57,7 @@ export function ExploreHeader({ isListShown, results }: ExploreHeaderProps) {
       {!isMapAvailable && <MapUnavailableNotice style={styles.inset} />}
       {isOutdated && (
         <Row align="stretch" style={styles.inset}>
-          <OutdatedBanner style={styles.fill} />
+          <OutdatedBanner message={isLargeText ? undefined : t('outdated')} style={styles.fill} />
           <IconButton
             icon="refresh"
             label={t('common:retry')}

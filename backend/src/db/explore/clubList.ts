@@ -42,6 +42,16 @@ export interface ListedCourseRow extends SortKey, Locality {
   teeTimes: NextTeeTimes | null;
 }
 
+/** Prices compare within a currency only. The requested currency comes first, and no price last. */
+function getPriceSortValues(criteria: ClubListCriteria): Sql {
+  const values = sql`CASE WHEN lowest_price_cents IS NOT NULL THEN
+    ARRAY[(currency <> ${criteria.currency})::integer, hashtext(currency), lowest_price_cents]
+  END`;
+  return sql`coalesce(
+    CASE WHEN facts.has_feed THEN ${selectFromTeeTimes(values, criteria)} END, '{NULL,NULL}'
+  )`;
+}
+
 function getSortValues(criteria: ClubListCriteria): Sql {
   switch (criteria.sort) {
     case 'rating':
@@ -49,13 +59,7 @@ function getSortValues(criteria: ClubListCriteria): Sql {
     case 'rank':
       return sql`ARRAY[coalesce((facts.ranks ->> ${criteria.listId}::text)::integer, facts.best_rank)]`;
     case 'price':
-      // Prices compare within a currency only. The requested currency comes first.
-      return selectFromTeeTimes(
-        sql`CASE WHEN lowest_price_cents IS NULL THEN '{NULL,NULL}' ELSE
-          ARRAY[(currency <> ${criteria.currency})::integer, hashtext(currency), lowest_price_cents]
-        END`,
-        criteria,
-      );
+      return getPriceSortValues(criteria);
     case 'distance':
     case 'name':
       return sql`'{}'::integer[]`;

@@ -10,6 +10,7 @@ export const explore = {
   courseCount_other: '{{count, number}} courses',
   courseCountHint: 'Shows these courses as a list',
   distancesFrom: 'Distances from {{place}}',
+  outdated: 'Offline – your last results, which may be outdated',
   open: 'Open',
   openHint: 'Opens the club page',
   preview: 'Course preview',
