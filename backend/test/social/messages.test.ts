@@ -1,4 +1,6 @@
 import { MAX_MESSAGE_LENGTH } from '@marram/core';
+import { insertClub, insertCourse } from '@marram/dev/database/rowFactories';
+import { insertTeeSheet } from '@marram/dev/database/teeSheets';
 import sql from 'sql-template-tag';
 import { describe, expect, test } from 'vitest';
 import { startTestServer } from '../support/testServer';
@@ -62,14 +64,26 @@ describe('sending', () => {
     const { body } = await postMessage(owner, circle, `@${member.handle} @${stranger.handle}`);
     expect(body.mentions).toEqual([member.id]);
   });
+});
 
-  test('a tee time that is not on the sheet gets 409', async () => {
-    const { owner, circle } = await createCircleOfTwo(server);
-    const { status } = await owner.api.post(`/conversations/${circle.id}/messages`, {
-      id: crypto.randomUUID(),
-      teeTime: { courseId: crypto.randomUUID(), date: '2027-05-15', slotId: 'a-0740' },
-    });
-    expect(status).toBe(409);
+describe('a tee time', async () => {
+  const { owner, circle } = await createCircleOfTwo(server);
+  const course = await insertCourse(server.db, await insertClub(server.db));
+  const date = '2027-05-15';
+  const slots = [{ id: 'a-0740', time: '07:40', openSpots: 4 }];
+  await insertTeeSheet(server.db, course.id, date, slots, { now: new Date('2027-05-13T15:00Z') });
+
+  function postTeeTime(slotId) {
+    const message = { id: crypto.randomUUID(), teeTime: { courseId: course.id, date, slotId } };
+    return owner.api.post(`/conversations/${circle.id}/messages`, message);
+  }
+
+  test('is stored with its start time', async () => {
+    expect((await postTeeTime('a-0740')).body.teeTime.startsAt).toBe('2027-05-15T14:40:00.000Z');
+  });
+
+  test('that is not on the sheet gets 409', async () => {
+    expect((await postTeeTime('a-0750')).status).toBe(409);
   });
 });
 

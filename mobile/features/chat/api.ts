@@ -50,7 +50,6 @@ export const {
   useLazyGetOlderMessagesQuery,
   useMarkConversationReadMutation,
   useReportMessageMutation,
-  usePrefetch,
 } = chatApi;
 
 export function submitMessage(conversationId: string, message: NewMessage) {

@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux';
 import { api } from '../../lib/api';
 import { useConnectionState, useLiveChannels } from '../../lib/live';
 import { useAppDispatch } from '../../lib/store';
-import { useGetLatestMessagesQuery, useLazyGetOlderMessagesQuery, usePrefetch } from './api';
+import { chatApi, useGetLatestMessagesQuery, useLazyGetOlderMessagesQuery } from './api';
 import {
   type ChatRootState,
   messagesReceived,
@@ -26,7 +26,7 @@ export function useTimeline(conversationId: string) {
     skipPollingIfUnfocused: true,
   });
   const [getOlderMessages, olderPageQuery] = useLazyGetOlderMessagesQuery();
-  const fetchLatestPage = usePrefetch('getLatestMessages', { force: true });
+  const fetchLatestPage = chatApi.usePrefetch('getLatestMessages', { force: true });
 
   const latestPage = latestPageQuery.data?.messages ?? [];
   const heldMessages = useSelector((state: ChatRootState) => selectMessages(state, conversationId));
@@ -56,7 +56,7 @@ export function useTimeline(conversationId: string) {
   const handleClose = useEffectEvent(() => {
     dispatch(olderMessagesReleased({ conversationId, before: latestPage[0]?.sequence ?? 1 }));
     // The offline copy is the last page fetched, which lacks the messages that came by socket.
-    if (messages.at(-1)?.id !== latestPage.at(-1)?.id) fetchLatestPage(conversationId);
+    if (messages.at(-1)?.id !== latestPage.at(-1)?.id) void fetchLatestPage(conversationId);
   });
   useEffect(() => () => handleClose(), []);
 

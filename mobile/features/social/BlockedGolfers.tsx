@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Column, Sheet, Text, TextButton } from '../../components';
+import { Column, Sheet, Text, TextButton } from '../../components';
 import { showErrorToast } from '../../lib/toast';
 import { useBlockedGolfers, useUnblockGolferMutation } from './api/golfers';
 import { GolferRow } from './GolferRow';

@@ -5,17 +5,11 @@ import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import {
-  Button,
-  DiscardGuard,
-  FormTextField,
-  Screen,
-  ScreenScrollView,
-  Section,
-} from '../../components';
+import { Button, DiscardGuard, Screen, ScreenScrollView, Section } from '../../components';
 import { ScreenFooter } from '../../components/ScreenFooter';
 import { showErrorToast } from '../../lib/toast';
 import { useCreateCircleMutation } from './api/circles';
+import { CircleNameField } from './CircleNameField';
 import { FriendPicker } from './FriendPicker';
 
 export function NewCircleScreen() {
@@ -36,15 +30,7 @@ export function NewCircleScreen() {
   return (
     <Screen title={t('circle.newTitle')}>
       <ScreenScrollView>
-        <FormTextField
-          control={control}
-          name="name"
-          label={t('circle.nameLabel')}
-          hint={t('circle.nameHint')}
-          invalidMessage={t('circle.nameInvalid')}
-          autoCapitalize="words"
-          enterKeyHint="done"
-        />
+        <CircleNameField control={control} name="name" />
         <Section title={t('circle.inviteFriends')}>
           <FriendPicker selectedIds={invitees.value} onChange={invitees.onChange} />
         </Section>

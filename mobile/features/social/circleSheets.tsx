@@ -3,7 +3,7 @@ import { type CircleDetail, circleNameSchema, type PublicProfile } from '@marram
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button, FormTextField, Sheet } from '../../components';
+import { Button, Sheet } from '../../components';
 import { FormSheet } from '../../components/FormSheet';
 import { useUser } from '../../lib/session';
 import { showErrorToast } from '../../lib/toast';
@@ -13,6 +13,7 @@ import {
   useRenameCircleMutation,
 } from './api/circles';
 import { useOpenDirectConversation } from './api/conversations';
+import { CircleNameField } from './CircleNameField';
 import { ConfirmedAction } from './ConfirmedAction';
 import { FriendPicker } from './FriendPicker';
 import { GolferSheet } from './GolferSheet';
@@ -42,16 +43,7 @@ export function RenameCircleSheet({ circle, onClose }: CircleSheetProps) {
       onSubmit={submitForm}
       onClose={onClose}
     >
-      <FormTextField
-        control={control}
-        name="name"
-        label={t('circle.nameLabel')}
-        hint={t('circle.nameHint')}
-        invalidMessage={t('circle.nameInvalid')}
-        autoCapitalize="words"
-        enterKeyHint="done"
-        onSubmitEditing={() => void submitForm()}
-      />
+      <CircleNameField control={control} name="name" />
     </FormSheet>
   );
 }
