@@ -84,7 +84,7 @@ test('a visited club opens while the server is unreachable', async ({ page, stac
 
   await page.route(`${stack.apiUrl}/**`, (route) => route.abort());
   await page.reload();
-  await expect(page.getByText('Offline – this may be outdated')).toBeVisible();
+  await expect(page.getByRole('status').first()).toContainText('Offline – this may be outdated');
   await expect(page.getByRole('heading', { name: showcaseClub.name })).toBeVisible();
   await expect(page.getByRole('article')).toHaveCount(3);
 });

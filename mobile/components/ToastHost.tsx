@@ -1,7 +1,9 @@
+import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { colors, radius, spacing } from '../lib/theme';
+import { handOverRecentToast } from '../lib/toast';
 import { Icon } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
@@ -26,6 +28,7 @@ const toastConfig: ToastConfig = {
 /** A native modal covers the root's host, so each modal mounts its own. */
 export function ToastHost() {
   const insets = useSafeAreaInsets();
+  useEffect(() => handOverRecentToast, []);
   return <Toast config={toastConfig} topOffset={insets.top + spacing.sm} />;
 }
 

@@ -7,7 +7,7 @@ import type { Queryable } from './database';
 import { toJsonArray } from './jsonArray';
 import { REVIEW_COLUMNS } from './reviews';
 
-// A literal, because a LIMIT parameter makes PostgreSQL plan the statement anew on each call.
+// A literal, because a generic plan cannot take the value of a LIMIT parameter into account.
 const FIRST_PHOTO_COUNT = raw('6');
 
 export type ClubDetailRow = Omit<ClubDetail, 'teeTimes' | 'golferPhotos'> & {

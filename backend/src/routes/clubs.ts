@@ -29,7 +29,7 @@ export const clubRoutes = [
     params: idParamsSchema,
     response: clubConnectionsSchema,
     async handle({ userId, params }, { db }) {
-      const connections = await findClubConnections(db, userId, params.id);
+      const connections = await findClubConnections(db.withGenericPlans, userId, params.id);
       if (!connections) throw createClubNotFoundError();
       return connections;
     },

@@ -38,7 +38,12 @@ export async function getClubDetail(
   clubId: string,
   date?: string,
 ): Promise<ClubDetail> {
-  const row = await findClubDetail(context.db, userId, clubId, context.getCurrentTime());
+  const row = await findClubDetail(
+    context.db.withGenericPlans,
+    userId,
+    clubId,
+    context.getCurrentTime(),
+  );
   if (!row) throw createClubNotFoundError();
 
   const { hasFeed, ...club } = row;

@@ -2,29 +2,17 @@ import type { Size } from '@marram/core';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 import { Text } from '../../../components';
-import { turfColors } from '../../../lib/mapColors';
 import { colors } from '../../../lib/theme';
+import { ArgyleGround } from './ArgyleGround';
 import { getMonogram } from './monogram';
 
 const MEDALLION_RADIUS = 46;
 const RULE_START = MEDALLION_RADIUS + 14;
 const RULE_LENGTH = 52;
 const DIAMOND_RADIUS = 4;
-const LATTICE_SPACING = 44;
-const LATTICE_SLOPE = 1.5;
 
 // The medallion has a fixed size, so its letters do not follow the system text size.
 const MONOGRAM_TEXT_STYLE = { fontSize: 32, lineHeight: 42, letterSpacing: 1 };
-
-/** Argyle: two sets of diagonals through the origin's row. */
-function getLatticePath({ width, height }: Size): string {
-  const run = height / LATTICE_SLOPE;
-  const lineCount = Math.ceil((width / 2 + run) / LATTICE_SPACING);
-  return Array.from({ length: 2 * lineCount + 1 }, (_, index) => {
-    const x = (index - lineCount) * LATTICE_SPACING;
-    return `M${x - run} ${-height}L${x + run} ${height}M${x + run} ${-height}L${x - run} ${height}`;
-  }).join('');
-}
 
 function Flourish({ direction }: { direction: 1 | -1 }) {
   const radius = DIAMOND_RADIUS;
@@ -36,13 +24,13 @@ function Flourish({ direction }: { direction: 1 | -1 }) {
   );
 }
 
-/** The club's monogram on an argyle ground. It is plainly decoration, and depicts nothing real. */
+/** The club's monogram in a medallion. */
 export function Ornament({ name, size, topInset }: { name: string; size: Size; topInset: number }) {
   return (
-    <View aria-hidden style={[styles.ground, { paddingTop: topInset }]}>
+    <View aria-hidden style={[styles.ornament, { paddingTop: topInset }]}>
+      <ArgyleGround size={size} />
       <Svg width={size.width} height={size.height} style={StyleSheet.absoluteFill}>
         <G transform={`translate(${size.width / 2} ${(size.height + topInset) / 2})`}>
-          <Path d={getLatticePath(size)} stroke={colors.accentWash} />
           <Circle
             r={MEDALLION_RADIUS}
             fill={colors.card}
@@ -62,10 +50,9 @@ export function Ornament({ name, size, topInset }: { name: string; size: Size; t
 }
 
 const styles = StyleSheet.create({
-  ground: {
+  ornament: {
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    backgroundColor: turfColors.tree,
   },
 });

@@ -15,7 +15,7 @@ export function RanksSection({ club }: { club: ClubDetail }) {
       {club.ranks.map(({ listId, listName, publisher, year, rank, courseId }) => {
         const course = club.courses.find(({ id }) => id === courseId);
         const subtitle = joinFacts([
-          club.courses.length > 1 && course?.name,
+          course?.name !== club.name && course?.name,
           `${publisher} ${year}`,
         ]);
         return (

@@ -41,7 +41,7 @@ export function RoundsSection({ club }: { club: ClubDetail }) {
         {latestRounds.map(({ id, courseName, playedOn, holeCount, totalStrokes }) => {
           const title = moment(playedOn).format('D MMMM YYYY');
           const subtitle = joinFacts([
-            club.courses.length > 1 && courseName,
+            courseName !== club.name && courseName,
             holeCount !== null && t('common:holeCount', { count: holeCount }),
           ]);
           return (

@@ -9,7 +9,7 @@ export const club = {
     semi_private: 'A members’ club that takes visitors at set times.',
     resort: 'Part of a resort. Its guests may have priority.',
     private: 'For members and their guests only.',
-    unknown: 'We don’t know if this club takes visitors. Ask before you go.',
+    unknown: 'Visitor policy unknown. Ask before you go.',
   },
   facilities: 'Facilities: {{names}}',
   saved: {

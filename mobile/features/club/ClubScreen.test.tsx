@@ -1,0 +1,107 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Linking, Platform } from 'react-native';
+import { createErrorReply } from '../../test/fakeApi';
+import { renderApp } from '../../test/renderApp';
+
+const CLUB = {
+  id: '00000000-0000-4000-8000-0000000000c1',
+  name: 'Skerry Head',
+  accessType: null,
+  lat: 56.35,
+  lng: -2.8,
+  town: null,
+  region: null,
+  regionCode: null,
+  country: 'GB',
+  timeZone: 'Europe/London',
+  rating: { average: null, count: 0 },
+  starCounts: [0, 0, 0, 0, 0],
+  description: null,
+  facilities: [],
+  address: null,
+  architect: null,
+  yearBuilt: null,
+  phone: null,
+  website: null,
+  bookingUrl: null,
+  photoUrls: [],
+  golferPhotos: [],
+  golferPhotoCount: 0,
+  courses: [],
+  ranks: [],
+  teeTimes: { date: '2027-05-15', courses: [] },
+  notices: [],
+  sources: [],
+  isSaved: false,
+  ownReviews: [],
+};
+
+const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+
+function renderClub(fields = {}, { handlers = {}, services = {} } = {}) {
+  return renderApp(`/club/${CLUB.id}`, {
+    handlers: { [`GET /clubs/${CLUB.id}`]: { ...CLUB, ...fields }, ...handlers },
+    services,
+  });
+}
+
+function pressButton(name) {
+  fireEvent.press(screen.getByLabelText(name));
+}
+
+test("Directions opens the platform's maps app", async () => {
+  await renderClub();
+  pressButton('Directions');
+  expect(openUrl).toHaveBeenLastCalledWith(
+    Platform.select({
+      ios: 'https://maps.apple.com/?daddr=56.350000,-2.800000',
+      android: 'https://www.google.com/maps/dir/?api=1&destination=56.350000%2C-2.800000',
+    }),
+  );
+});
+
+test('Call dials the number without its punctuation or trunk prefix', async () => {
+  await renderClub({ phone: '+44 (0)1632 960-001' });
+  pressButton('Call');
+  expect(openUrl).toHaveBeenLastCalledWith('tel:+441632960001');
+});
+
+test('a club with only a name and a position has no empty section or dead button', async () => {
+  await renderClub();
+  const headings = screen.getAllByRole('heading').map((heading) => heading.props.children);
+  expect(headings).toEqual(['Skerry Head', 'Tee times', 'Reviews', 'Details']);
+  expect(screen.queryByLabelText(/^(Call|Website)$/)).toBeNull();
+  expect(screen.getByLabelText('Satellite view of Skerry Head')).toBeOnTheScreen();
+});
+
+test.each([
+  { lineCount: 5, fullHeight: 100.33, canExpand: false },
+  { lineCount: 6, fullHeight: 120, canExpand: true },
+  { lineCount: 12, fullHeight: 240, canExpand: true },
+])(
+  'a description of $lineCount lines can expand: $canExpand',
+  async ({ fullHeight, canExpand }) => {
+    await renderClub({ description: 'A links.' });
+    const [foldedText, fullCopy] = screen.getAllByText('A links.', { includeHiddenElements: true });
+    fireEvent(foldedText, 'layout', { nativeEvent: { layout: { height: 100 } } });
+    fireEvent(fullCopy, 'layout', { nativeEvent: { layout: { height: fullHeight } } });
+    expect(screen.queryByLabelText('Read more') !== null).toBe(canExpand);
+  },
+);
+
+test('a club saved offline shows as saved', async () => {
+  await renderClub();
+  pressButton('Save to want to play');
+  await screen.findByText(/^Saved to Want to play/);
+  expect(screen.getByLabelText('Remove from want to play')).toBeOnTheScreen();
+});
+
+test('a refused save is undone', async () => {
+  const handlers = {
+    [`PUT /me/saved-clubs/${CLUB.id}`]: createErrorReply(409, 'The list is full.'),
+  };
+  await renderClub({}, { handlers });
+  pressButton('Save to want to play');
+  await screen.findByText('The list is full.');
+  expect(screen.getByLabelText('Save to want to play')).toBeOnTheScreen();
+});
