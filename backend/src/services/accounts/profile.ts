@@ -33,7 +33,8 @@ export async function updateProfile(
 }
 
 export async function deleteAccount(context: AppContext, userId: string): Promise<void> {
-  await deleteUser(context.db, userId);
+  // The cascade can deadlock with other writers, and runTransaction retries after a deadlock.
+  await context.db.runTransaction((transaction) => deleteUser(transaction, userId));
   context.sessions.evictUser(userId);
   // The account is gone whatever happens to its files. The hourly media job retries them.
   await deleteOwnerlessMedia(context).catch((error: unknown) => {
