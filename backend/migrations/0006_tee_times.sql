@@ -40,18 +40,24 @@ CREATE TABLE tee_sheets (
   PRIMARY KEY (course_id, date)
 ) WITH (toast_tuple_target = 4080); -- Keeps a typical day's compressed slots in the row.
 
+-- lz4 is several times faster than the default method, but not every PostgreSQL build has it.
+DO $$ BEGIN
+  ALTER TABLE tee_sheets ALTER slots SET COMPRESSION lz4, ALTER changed_slot_ids SET COMPRESSION lz4;
+EXCEPTION WHEN feature_not_supported THEN NULL;
+END $$;
+
 -- True while the course has a tee sheet. Most courses have none, and queries skip them by this flag.
 ALTER TABLE courses ADD COLUMN has_feed boolean NOT NULL DEFAULT false;
 CREATE INDEX courses_with_feed_earth_point_idx ON courses USING gist (earth_point) WHERE has_feed;
 
 CREATE FUNCTION update_has_feed() RETURNS trigger LANGUAGE plpgsql AS $$
+DECLARE
+  sheet_course_id uuid := coalesce(NEW.course_id, OLD.course_id);
+  has_sheet boolean := EXISTS (SELECT FROM tee_sheets WHERE course_id = sheet_course_id);
 BEGIN
-  IF TG_OP = 'DELETE' THEN
-    UPDATE courses SET has_feed = false
-    WHERE id = OLD.course_id AND has_feed
-      AND NOT EXISTS (SELECT FROM tee_sheets WHERE course_id = OLD.course_id);
-  ELSE
-    UPDATE courses SET has_feed = true WHERE id = NEW.course_id AND NOT has_feed;
+  -- An UPDATE that matched no row would still run the statement triggers of courses.
+  IF has_sheet <> (SELECT has_feed FROM courses WHERE id = sheet_course_id) THEN
+    UPDATE courses SET has_feed = has_sheet WHERE id = sheet_course_id;
   END IF;
   RETURN NULL;
 END $$;

@@ -1,16 +1,8 @@
-import {
-  type CourseTeeSheet,
-  type DirectBookingClub,
-  type TeeTimeArea,
-  type TeeTimeFilter,
-  type TeeTimeScope,
-  toMinuteOfDay,
-} from '@marram/core';
+import type { DirectBookingClub, TeeTimeArea, TeeTimeScope } from '@marram/core';
 import sql, { type Sql } from 'sql-template-tag';
 import { selectClubNotices } from './clubNotices';
 import type { Queryable } from './database';
-
-const MAX_DIRECT_BOOKING_CLUBS = 20;
+import { selectSheetSlots, SHEET_CHECKED_AT, type TeeTimeCriteria } from './teeTimeFilters';
 
 function toEarthPoint({ near }: TeeTimeArea): Sql {
   return sql`to_earth_point(${near.lat}, ${near.lng})`;
@@ -28,45 +20,43 @@ function matchScope(scope: TeeTimeScope): Sql {
   return matchArea(sql`course.earth_point`, scope);
 }
 
-/**
- * Every course in `scope` that has a feed. Slots outside the window are left in the database, since
- * transferring and parsing them is most of a search's cost.
- */
+function getCourseOrder(scope: TeeTimeScope): Sql {
+  if (!('near' in scope)) return sql`course.name, course.id`;
+  return sql`cube_distance(course.earth_point, ${toEarthPoint(scope)}), course.name, course.id`;
+}
+
+/** A serialized CourseTeeSheet for each course in `scope` that has a feed. */
 export function listCourseSheets(
   db: Queryable,
   scope: TeeTimeScope,
-  date: string,
-  { from = '00:00', to = '23:59' }: Pick<TeeTimeFilter, 'from' | 'to'>,
+  criteria: TeeTimeCriteria & { date: string },
 ) {
-  const sortKey =
-    'near' in scope
-      ? sql`cube_distance(course.earth_point, ${toEarthPoint(scope)}), course.name`
-      : sql`course.name`;
-  return db.queryRows<CourseTeeSheet>(sql`
-    SELECT course.id AS course_id, course.club_id, course.name, club.name AS club_name,
-      course.holes, course.lat, course.lng, club.time_zone,
-      club.booking_url, club.phone, club.website,
-      CASE WHEN course.rating_count > 0
-        THEN json_build_object('average', course.rating_average, 'count', course.rating_count)
-        ELSE json_build_object('average', club.rating_average, 'count', club.rating_count)
-      END AS rating,
-      ${selectClubNotices(sql`club.id`, sql`${date}`, sql`${date}`)} AS notices,
-      ${date}::date AS date, coalesce(sheet.status, 'not_released') AS status,
-      (sheet.status = 'open' AND sheet.start_minutes = '{}') IS TRUE AS is_sold_out,
-      sheet.checked_at, coalesce(sheet.version, 0) AS version,
-      -- width_bucket counts the elements of a sorted array that are at most the given value.
-      coalesce(array_to_json(sheet.slots[
-        width_bucket(${toMinuteOfDay(from) - 1}::smallint, sheet.start_minutes) + 1
-        : width_bucket(${toMinuteOfDay(to)}::smallint, sheet.start_minutes)
-      ]), '[]') AS slots
+  const date = sql`${criteria.date}::date`;
+  return db.queryRows<{ json: string }>(sql`
+    SELECT (SELECT to_json(fields)::text FROM (
+      SELECT course.id AS "courseId", course.club_id AS "clubId", course.name, course.holes,
+        course.lat, course.lng, club.name AS "clubName", club.time_zone AS "timeZone",
+        club.booking_url AS "bookingUrl", club.phone, club.website,
+        CASE WHEN course.rating_count > 0
+          THEN json_build_object('average', course.rating_average, 'count', course.rating_count)
+          ELSE json_build_object('average', club.rating_average, 'count', club.rating_count)
+        END AS rating,
+        ${selectClubNotices(sql`club.id`, date, date)} AS notices,
+        ${date} AS date,
+        coalesce(sheet.status, 'not_released') AS status,
+        (sheet.status = 'open' AND sheet.start_minutes = '{}') IS TRUE AS "isSoldOut",
+        ${SHEET_CHECKED_AT} AS "checkedAt",
+        coalesce(sheet.version, 0) AS version,
+        ${selectSheetSlots(criteria)} AS slots
+    ) fields) AS json
     FROM courses course
     JOIN clubs club ON club.id = course.club_id
     LEFT JOIN tee_sheets sheet ON sheet.course_id = course.id AND sheet.date = ${date}
     WHERE course.has_feed AND ${matchScope(scope)}
-    ORDER BY ${sortKey}, course.id`);
+    ORDER BY ${getCourseOrder(scope)}`);
 }
 
-/** The nearest clubs without a feed, other than private ones. */
+/** The 20 nearest clubs without a feed, other than private ones. */
 export function listDirectBookingClubs(db: Queryable, area: TeeTimeArea) {
   return db.queryRows<DirectBookingClub>(sql`
     SELECT club.id, club.name, club.access_type, club.lat, club.lng,
@@ -81,5 +71,5 @@ export function listDirectBookingClubs(db: Queryable, area: TeeTimeArea) {
     WHERE ${matchArea(sql`club.earth_point`, area)}
       AND club.access_type IS DISTINCT FROM 'private' AND NOT totals.has_feed
     ORDER BY club.earth_point <-> ${toEarthPoint(area)}
-    LIMIT ${MAX_DIRECT_BOOKING_CLUBS}`);
+    LIMIT 20`);
 }

@@ -8,7 +8,7 @@ import {
 } from '@marram/core';
 import { listDirectBookingClubs } from '../db/teeTimeSearch';
 import { InvalidInputError } from '../errors';
-import { defineRoute } from '../middleware/route';
+import { createJsonTextResponse, defineRoute } from '../middleware/route';
 import { searchTeeTimes } from '../services/teeTimes';
 
 function getScope({ courseId, clubId, near, radiusKm }: TeeTimesQuery): TeeTimeScope {
@@ -25,9 +25,8 @@ export const teeTimeRoutes = [
     summary: "List a day's matching tee times at every course with a feed in an area or a club",
     query: teeTimesQuerySchema,
     response: teeTimesResponseSchema,
-    handle: async ({ query }, context) => ({
-      courses: await searchTeeTimes(context, getScope(query), query.date, query),
-    }),
+    handle: async ({ query }, context) =>
+      createJsonTextResponse(await searchTeeTimes(context, getScope(query), query.date, query)),
   }),
   defineRoute({
     method: 'get',
@@ -35,6 +34,8 @@ export const teeTimeRoutes = [
     summary: 'List the 20 nearest clubs that send no feed and are not private',
     query: teeTimeAreaQuerySchema,
     response: directBookingResponseSchema,
-    handle: async ({ query }, { db }) => ({ clubs: await listDirectBookingClubs(db, query) }),
+    handle: async ({ query }, { db }) => ({
+      clubs: await listDirectBookingClubs(db.withGenericPlans, query),
+    }),
   }),
 ];

@@ -25,14 +25,11 @@ export const feedSlots = fc.uniqueArray(
   { selector: (slot) => slot.id },
 );
 
-const criteriaFields = { players: partySize, maxPriceCents: price, currency };
-
-/** The filters that also exist in SQL. */
-export const criteria = fc.record(criteriaFields, { requiredKeys: [] });
-
 export const filter = fc.record(
   {
-    ...criteriaFields,
+    players: partySize,
+    maxPriceCents: price,
+    currency,
     holes,
     from: fc.constantFrom(...TIMES.slice(0, 4)),
     to: fc.constantFrom(...TIMES.slice(3)),

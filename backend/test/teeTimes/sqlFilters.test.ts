@@ -1,4 +1,4 @@
-import { isSheetUnconfirmed } from '@marram/core';
+import { getMatchingSlots, isSheetUnconfirmed } from '@marram/core';
 import { insertClub, insertCourse } from '@marram/dev/database/rowFactories';
 import { insertTeeSheet } from '@marram/dev/database/teeSheets';
 import fc from 'fast-check';
@@ -9,20 +9,21 @@ import {
   selectNextTeeTimes,
   selectTeeTimeSummary,
 } from '../../src/db/teeTimeFilters';
-import { searchTeeTimes } from '../../src/services/teeTimes';
+import { findSheet } from '../../src/db/teeSheets';
 import { startTestServer } from '../support/testServer';
 import * as arbitraries from './arbitraries';
 import { DATE } from './support';
 
 const HOUR_MS = 3_600_000;
 const { db } = await startTestServer();
-const course = await insertCourse(db, await insertClub(db));
+const club = await insertClub(db);
+const course = await insertCourse(db, club);
 
 const scenario = fc.record({
   slots: arbitraries.feedSlots,
   status: arbitraries.status,
   currency: arbitraries.currency,
-  filter: arbitraries.criteria,
+  filter: arbitraries.filter.map((filter) => ({ ...filter, holes: undefined })),
   localTime: fc.constantFrom('05:00', '07:39', '07:40', '12:00'),
   ageHours: fc.constantFrom(0, 24, 25, 168, 169),
 });
@@ -35,11 +36,12 @@ test('the SQL filters agree with the TypeScript ones', async () => {
       await db.execute(sql`DELETE FROM tee_sheets`);
       await insertTeeSheet(db, course.id, DATE, slots, { now: sentAt, status, currency });
 
-      const context = { db, getCurrentTime: () => now };
-      const [sheet] = await searchTeeTimes(context, { courseId: course.id }, DATE, filter);
-      const prices = sheet.slots.flatMap((slot) => slot.priceCents ?? []);
-      const slotCount = sheet.slots.length;
-      const { courseId, date, timeZone, checkedAt } = sheet;
+      const key = { courseId: course.id, date: DATE };
+      const sheet = await findSheet(db, key);
+      const matches = getMatchingSlots(sheet, filter, now.getTime());
+      const prices = matches.flatMap((slot) => slot.priceCents ?? []);
+      const slotCount = matches.length;
+      const header = { ...key, timeZone: club.timeZone, checkedAt: sheet.checkedAt };
 
       const criteria = { ...filter, now, date: DATE };
       const actual = await db.queryRow(sql`
@@ -53,10 +55,7 @@ test('the SQL filters agree with the TypeScript ones', async () => {
         lowestPriceCents: prices.length > 0 ? Math.min(...prices) : null,
         currency: slotCount > 0 ? currency : null,
         isUnconfirmed: slotCount > 0 ? isSheetUnconfirmed(sheet, now.getTime()) : null,
-        next:
-          slotCount > 0
-            ? { courseId, date, timeZone, checkedAt, slotCount, slots: sheet.slots.slice(0, 2) }
-            : null,
+        next: slotCount > 0 ? { ...header, slotCount, slots: matches.slice(0, 2) } : null,
       });
     }),
     { seed: arbitraries.SEED, numRuns: 200 },
