@@ -4,6 +4,7 @@ import { BrowserDatePicker } from './DatePicker';
 import { emulateFontScale } from './fontScale';
 import { BrowserMapView } from './map/BrowserMapView';
 import { browserNetworkMonitor } from './networkMonitor';
+import { presentBanner } from './notificationBanner';
 import { browserPasskeys } from './passkeys';
 import { browserPhotoPicker } from './photoPicker';
 import { browserShareSheet } from './shareSheet';
@@ -22,5 +23,6 @@ export function createPlatformServices() {
     shareSheet: browserShareSheet,
     photoPicker: browserPhotoPicker,
     passkeys: browserPasskeys,
+    presentNotification: presentBanner,
   };
 }

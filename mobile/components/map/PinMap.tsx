@@ -81,18 +81,22 @@ export function PinMap<Pin extends MapPin>({
   const { MapView } = useServices();
   const mapRef = useRef<MapViewHandle>(null);
   const pendingMoveRef = useRef<CameraMove>(null);
+  // A caller can hold the handle of an earlier render, whose `viewport` is out of date.
+  const viewportRef = useRef<MapViewport>(null);
   const [viewport, setViewport] = useState<MapViewport | null>(null);
   const { clusters, placedPins } = usePinLayout(pins, viewport, isClustered, selectedPinId);
   const insets = addPinMargin(padding);
 
   function moveCamera(move: CameraMove): void {
-    if (viewport) mapRef.current?.moveCamera(move(viewport), MOVE_DURATION_MS);
+    const latestViewport = viewportRef.current;
+    if (latestViewport) mapRef.current?.moveCamera(move(latestViewport), MOVE_DURATION_MS);
     else pendingMoveRef.current = move;
   }
 
   function handleViewportChange(nextViewport: MapViewport): void {
     const pendingMove = pendingMoveRef.current;
     pendingMoveRef.current = null;
+    viewportRef.current = nextViewport;
     setViewport(nextViewport);
     onBoundsChange?.(getVisibleBounds(nextViewport.camera, nextViewport.size));
     if (pendingMove) mapRef.current?.moveCamera(pendingMove(nextViewport), 0);

@@ -39,8 +39,8 @@ function SizedMapView({
 
   useEffect(() => {
     if (!map) return;
-    reportViewport(map);
     const subscription = map.on('moveend', () => reportViewport(map));
+    reportViewport(map);
     return () => subscription.unsubscribe();
   }, [map]);
 
