@@ -29,6 +29,17 @@ CREATE TABLE tee_sets (
 );
 CREATE INDEX ON tee_sets (owner_id) WHERE owner_id IS NOT NULL;
 
+-- The card shows updated_at as the date on which its figures were checked.
+CREATE FUNCTION stamp_tee_set() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  NEW.updated_at := now();
+  RETURN NEW;
+END $$;
+
+CREATE TRIGGER stamp_tee_set
+BEFORE UPDATE OF unit, rating, slope, par, lengths, pars, stroke_indexes ON tee_sets
+FOR EACH ROW WHEN (NEW.updated_at = OLD.updated_at) EXECUTE FUNCTION stamp_tee_set();
+
 -- NULL unless every element is known.
 CREATE FUNCTION sum_complete_array(elements integer[]) RETURNS integer
 LANGUAGE sql IMMUTABLE PARALLEL SAFE

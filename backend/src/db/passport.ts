@@ -1,6 +1,7 @@
 import type { BadgeCode, Passport, PlayedCourse, PlayingRecord } from '@marram/core';
 import sql from 'sql-template-tag';
 import type { Queryable } from './database';
+import { toJsonArray } from './jsonArray';
 
 export interface SharedProfile {
   id: string;
@@ -10,18 +11,15 @@ export interface SharedProfile {
   badgeCount: number;
 }
 
+const EARNED_BADGES = toJsonArray(sql`
+  SELECT code, name, rule, earned_at AS "earnedAt" FROM user_badges JOIN badges USING (code)
+  WHERE user_id = users.id
+  ORDER BY earned_at, code`);
+
 export function findPassport(db: Queryable, userId: string) {
   return db.queryOptionalRow<Omit<Passport, 'shareUrl'> & { shareToken: string | null }>(sql`
     SELECT handicap_index, round_count, course_count, passport_share_token AS share_token,
-      (
-        SELECT coalesce(json_agg(badge), '[]')
-        FROM (
-          SELECT code, name, rule, earned_at AS "earnedAt"
-          FROM user_badges JOIN badges USING (code)
-          WHERE user_id = users.id
-          ORDER BY earned_at, code
-        ) AS badge
-      ) AS badges
+      ${EARNED_BADGES} AS badges
     FROM users WHERE id = ${userId}`);
 }
 

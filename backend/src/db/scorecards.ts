@@ -1,6 +1,7 @@
 import type { CourseCard, Position, Source, TeeSet } from '@marram/core';
 import sql, { type Sql } from 'sql-template-tag';
 import type { Queryable } from './database';
+import { toJsonArray } from './jsonArray';
 
 const MAX_RELATED_CARDS = 30;
 
@@ -25,29 +26,22 @@ export const TEE_SET_COLUMNS = sql`
   par, lengths, pars, stroke_indexes AS "strokeIndexes",
   owner_id IS NOT NULL AS "isOwn", source_code AS "sourceCode", updated_at AS "updatedAt"`;
 
+const SOURCES = toJsonArray(sql`
+  SELECT code, name, credit, url FROM sources WHERE code = ANY (courses.source_codes)`);
+
 function selectCards(userId: string): Sql {
+  const teeSets = toJsonArray(sql`
+    SELECT ${TEE_SET_COLUMNS} FROM tee_sets
+    WHERE course_id = courses.id AND (owner_id IS NULL OR owner_id = ${userId})
+    ORDER BY total_yards DESC NULLS LAST, gender, rating DESC NULLS LAST, name`);
   return sql`
     SELECT courses.id, courses.club_id, courses.name, clubs.name AS club_name, courses.holes,
       courses.par, courses.length_yards, courses.lat, courses.lng, clubs.time_zone,
-      courses.first_nine_id, courses.second_nine_id,
-      (
-        SELECT coalesce(json_agg(tee_set), '[]')
-        FROM (
-          SELECT ${TEE_SET_COLUMNS} FROM tee_sets
-          WHERE course_id = courses.id AND (owner_id IS NULL OR owner_id = ${userId})
-          ORDER BY total_yards DESC NULLS LAST, gender, rating DESC NULLS LAST, name
-        ) AS tee_set
-      ) AS tee_sets,
+      courses.first_nine_id, courses.second_nine_id, ${teeSets} AS tee_sets, ${SOURCES} AS sources,
       (
         SELECT coalesce(json_agg(json_build_array(id, number, par, stroke_index, line)), '[]')
         FROM holes WHERE course_id = courses.id
-      ) AS hole_tuples,
-      (
-        SELECT coalesce(json_agg(source), '[]')
-        FROM (
-          SELECT code, name, credit, url FROM sources WHERE code = ANY (courses.source_codes)
-        ) AS source
-      ) AS sources
+      ) AS hole_tuples
     FROM courses JOIN clubs ON clubs.id = courses.club_id`;
 }
 

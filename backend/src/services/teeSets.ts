@@ -1,4 +1,4 @@
-import type { NewTeeSet, TeeSet, TeeSetInput } from '@marram/core';
+import { getListedHoleCount, type NewTeeSet, type TeeSet, type TeeSetInput } from '@marram/core';
 import type { AppContext } from '../context';
 import type { Queryable } from '../db/database';
 import {
@@ -16,13 +16,14 @@ const MAX_OWN_TEE_SETS_PER_COURSE = 20;
 const PUBLISHED_MESSAGE = 'These tees are published. Use “Report an error” to have them changed.';
 
 async function assertFitsCourse(db: Queryable, userId: string, teeSet: NewTeeSet): Promise<void> {
-  const { course, holes, teeSets } = await getScorecard(db, teeSet.courseId, userId);
-  const holeCount = course.holes && Math.max(course.holes, holes.length);
-  if (holeCount !== null && teeSet.lengths.length !== holeCount) {
+  const card = await getScorecard(db, teeSet.courseId, userId);
+  const holeCount = getListedHoleCount(card);
+  // A nine with a second set of tees has 18 holes on its card.
+  if (holeCount !== null && ![holeCount, card.holes.length].includes(teeSet.lengths.length)) {
     throw new InvalidInputError(`This course has ${holeCount} holes.`);
   }
 
-  const otherOwnTeeSets = teeSets.filter(({ id, isOwn }) => isOwn && id !== teeSet.id);
+  const otherOwnTeeSets = card.teeSets.filter(({ id, isOwn }) => isOwn && id !== teeSet.id);
   const isNameTaken = otherOwnTeeSets.some(
     ({ name, gender }) =>
       gender === teeSet.gender && name.toLowerCase() === teeSet.name.toLowerCase(),

@@ -47,12 +47,16 @@ export interface CourseLayout {
   tees: LayoutTee[];
 }
 
+/** Null when unknown. A count above 18 describes a whole facility, not the holes of a round. */
+export function getListedHoleCount({ course: { holes } }: CourseCard): number | null {
+  return holes !== null && holes <= HOLES_PER_ROUND ? holes : null;
+}
+
 function buildHoles(card: CourseCard, teeSet?: TeeSet): LayoutHole[] {
   const teeArrays = [teeSet?.lengths, teeSet?.pars, teeSet?.strokeIndexes];
   const teeHoleCount = Math.max(...teeArrays.map((values) => values?.length ?? 0));
-  const courseHoleCount = Math.max(card.course.holes ?? 0, card.holes.length);
   // Where the course's hole count is unknown, its tee sets can differ in theirs.
-  const holeCount = teeHoleCount ? Math.max(teeHoleCount, card.course.holes ?? 0) : courseHoleCount;
+  const holeCount = Math.max(getListedHoleCount(card) ?? 0, teeHoleCount || card.holes.length);
 
   return Array.from({ length: holeCount }, (_, index) => {
     const hole = card.holes[index];

@@ -16,8 +16,10 @@ export function findCourseCard(scorecard: Scorecard, courseId: string | null) {
   return listCards(scorecard).find(({ course }) => course.id === courseId);
 }
 
-function isNine({ course, holes }: CourseCard): boolean {
-  return course.holes === HOLES_PER_NINE && holes.length <= HOLES_PER_NINE;
+function isNine(card: CourseCard): boolean {
+  const layout = buildCourseLayout(card);
+  const teesOrLayout = layout.tees.length > 0 ? layout.tees : [layout];
+  return teesOrLayout.every(({ holes }) => holes.length === HOLES_PER_NINE);
 }
 
 /** The nines that can be combined into an 18, by name. */

@@ -15,8 +15,7 @@ import {
 import { useIsOnline } from '../../lib/connectivity';
 import { spacing } from '../../lib/theme';
 import { SavedClubsSection } from '../club';
-import { RoundRow, type TimelineEntry, useRecentCourses, useTimeline } from '../rounds';
-import { usePrefetchScorecards } from '../scorecard';
+import { RoundRow, type TimelineEntry, useOfflineRoundPreparation, useTimeline } from '../rounds';
 import { BadgeGrid } from './BadgeGrid';
 import { PassportActions } from './PassportActions';
 import { useGetPassportQuery } from './passportApi';
@@ -76,7 +75,7 @@ function TimelineFooter({ query, entries }: ReturnType<typeof useTimeline>) {
 export function PassportScreen() {
   const { t } = useTranslation(['passport', 'common']);
   const { query, entries } = useTimeline();
-  usePrefetchScorecards(useRecentCourses());
+  useOfflineRoundPreparation();
 
   return (
     <Screen

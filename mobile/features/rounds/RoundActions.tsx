@@ -13,6 +13,9 @@ export function RoundActions({ entry: { round, draft } }: { entry: TimelineEntry
   const dispatch = useAppDispatch();
   const [isConfirming, setIsConfirming] = useState(false);
 
+  const { courseId, secondCourseId } = round;
+  const courseParams = { id: courseId, ...(secondCourseId && { secondCourseId }) };
+
   function removeEntry(): void {
     setIsConfirming(false);
     goBack();
@@ -29,7 +32,7 @@ export function RoundActions({ entry: { round, draft } }: { entry: TimelineEntry
       />
       <Button
         label={t('round.viewCourse')}
-        onPress={() => router.push({ pathname: '/course/[id]', params: { id: round.courseId } })}
+        onPress={() => router.push({ pathname: '/course/[id]', params: courseParams })}
       />
       <Button
         variant="danger"

@@ -1,7 +1,6 @@
 import type { ClubListResponse, PlayedCourses, Round, RoundsPage } from '@marram/core';
 import { api } from '../../lib/api';
 
-const RECENT_COURSE_COUNT = 5;
 const NEARBY_CLUB_COUNT = 8;
 
 export const {
@@ -32,13 +31,8 @@ export const {
       query: (near) => ({
         url: '/clubs',
         params: { near, limit: NEARBY_CLUB_COUNT },
-        offlineCacheKey: 'nearestClubs',
+        offlineCacheKey: 'suggestedClubs',
       }),
     }),
   }),
 });
-
-export function useRecentCourses() {
-  const { data } = useGetPlayedCoursesQuery();
-  return data?.courses.slice(0, RECENT_COURSE_COUNT) ?? [];
-}

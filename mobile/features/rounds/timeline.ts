@@ -10,8 +10,16 @@ export interface TimelineEntry {
   draft?: Draft;
 }
 
+interface LocalChanges {
+  drafts: Draft[];
+  /** Every write that the server's rounds do not reflect yet. */
+  writes: QueuedWrite[];
+  /** Those of `writes` that the server has not accepted yet. */
+  queuedWrites: QueuedWrite[];
+}
+
 /** The server's rounds with the device's own changes applied, newest first. */
-export function buildTimeline(rounds: Round[], drafts: Draft[], writes: QueuedWrite[]) {
+export function buildTimeline(rounds: Round[], { drafts, writes, queuedWrites }: LocalChanges) {
   // Oldest first, so that a round added to the map counts as the latest of its day.
   const entriesById = new Map<string, TimelineEntry>(
     [...rounds].reverse().map((round) => [round.id, { round }]),
@@ -22,7 +30,7 @@ export function buildTimeline(rounds: Round[], drafts: Draft[], writes: QueuedWr
   }
   for (const write of writes) {
     const { data: round } = roundSchema.safeParse(write.preview);
-    if (round) entriesById.set(round.id, { round, isPending: true });
+    if (round) entriesById.set(round.id, { round, isPending: queuedWrites.includes(write) });
     if (write.method === 'DELETE') entriesById.delete(write.entityId);
   }
   return [...entriesById.values()]

@@ -1,15 +1,15 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { useDrafts } from '../../lib/queue';
-import { useUnconfirmedWrites } from '../../lib/queue/useUnconfirmedWrites';
+import { useDrafts, useQueuedWrites, useUnconfirmedWrites } from '../../lib/queue';
 import { useGetRoundQuery, useListRoundsInfiniteQuery } from './roundsApi';
 import { buildTimeline, ROUND_ENTITY, type TimelineEntry } from './timeline';
 
 export function useTimeline() {
   const query = useListRoundsInfiniteQuery();
   const drafts = useDrafts(ROUND_ENTITY);
+  const queuedWrites = useQueuedWrites(ROUND_ENTITY);
   const writes = useUnconfirmedWrites(ROUND_ENTITY, query.isFetching);
   const rounds = query.data?.pages.flatMap((page) => page.rounds) ?? [];
-  return { query, entries: buildTimeline(rounds, drafts, writes) };
+  return { query, entries: buildTimeline(rounds, { drafts, writes, queuedWrites }) };
 }
 
 /** Reads the round from the timeline, and fetches it only when it lies beyond the loaded pages. */

@@ -8,10 +8,17 @@ import { useScorecard } from './useScorecard';
 
 export function CourseScreen() {
   const { t } = useTranslation('scorecard');
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { id, secondCourseId = null } = useLocalSearchParams<{
+    id: string;
+    secondCourseId?: string;
+  }>();
   const { query, scorecard } = useScorecard(id);
   const [chosenNines, setChosenNines] = useState<CourseSelection | null>(null);
-  const selection = chosenNines ?? { courseId: scorecard?.course.id ?? id, secondCourseId: null };
+  const wholeCourse = { courseId: scorecard?.course.id ?? id, secondCourseId: null };
+  const requested = chosenNines ?? { ...wholeCourse, secondCourseId };
+  // A link can name a second nine that the club no longer lists.
+  const selection =
+    scorecard && buildSelectedLayout(scorecard, requested) ? requested : wholeCourse;
   const layout = scorecard && buildSelectedLayout(scorecard, selection);
 
   if (!scorecard || !layout) {

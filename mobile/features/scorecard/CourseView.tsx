@@ -161,7 +161,7 @@ function openRoundForm({ courseId, secondCourseId }: CourseSelection): void {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.page },
-  statusBarScrim: { position: 'absolute', width: '100%', backgroundColor: colors.scrim },
+  statusBarScrim: { position: 'absolute', top: 0, width: '100%', backgroundColor: colors.scrim },
   // Narrower than the gutter, so that nine holes fit across a 320-point screen.
   content: { padding: spacing.lg },
 });

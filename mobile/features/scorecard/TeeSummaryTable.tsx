@@ -26,7 +26,8 @@ function TeeRow({ tee, isNearest, onPress }: TeeRowProps) {
   const strokes = courseHandicap === null ? null : formatCourseHandicap(courseHandicap);
   const length = getTeeLength(tee, lengthUnit);
   const facts = [
-    length !== null && t('spoken.length', { value: length, unit: t(`unitWords.${lengthUnit}`) }),
+    length !== null &&
+      t('spoken.length', { value: length, unitName: t(`unitWords.${lengthUnit}`) }),
     tee.par !== null && t('spoken.par', { value: tee.par }),
     describeRating(tee),
     strokes !== null && t('summary.courseHandicap', { value: strokes }),

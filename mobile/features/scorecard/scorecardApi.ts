@@ -25,7 +25,7 @@ const scorecardApi = api.injectEndpoints({
 export const { useGetScorecardQuery, useGetLatestRoundAtCourseQuery } = scorecardApi;
 const { usePrefetch } = scorecardApi;
 
-/** Stores the courses' cards on the device, so that a rated round can be logged there offline. */
+/** Loads the courses' cards, which also stores them on the device. */
 export function usePrefetchScorecards(courses: { id: string }[]): void {
   const prefetchScorecard = usePrefetch('getScorecard');
   useEffect(() => {

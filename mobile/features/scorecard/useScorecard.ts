@@ -1,4 +1,4 @@
-import { useUnconfirmedWrites } from '../../lib/queue/useUnconfirmedWrites';
+import { useUnconfirmedWrites } from '../../lib/queue';
 import { useGetScorecardQuery } from './scorecardApi';
 import { applyTeeSetWrites, TEE_SET_ENTITY } from './teeSetWrites';
 

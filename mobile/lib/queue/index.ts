@@ -7,3 +7,4 @@ export {
   writeSynced,
 } from './queueSlice';
 export { submitWrite, type WriteOutcome } from './replay';
+export { useUnconfirmedWrites } from './useUnconfirmedWrites';

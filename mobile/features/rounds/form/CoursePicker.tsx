@@ -1,11 +1,4 @@
-import {
-  formatCourseTitle,
-  formatLocality,
-  formatNearParameter,
-  type Locality,
-  MAX_SEARCH_LENGTH,
-} from '@marram/core';
-import { skipToken } from '@reduxjs/toolkit/query';
+import { formatCourseTitle, formatLocality, type Locality, MAX_SEARCH_LENGTH } from '@marram/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -17,9 +10,8 @@ import {
   SearchField,
   SectionHeader,
 } from '../../../components';
-import { useOrigin } from '../../../lib/location';
 import { useSearchResults } from '../../search';
-import { useGetSuggestedClubsQuery, useRecentCourses } from '../roundsApi';
+import { useSuggestedCourses } from '../useSuggestedCourses';
 import type { CourseIdentity } from './roundSetup';
 
 interface CoursePickerProps {
@@ -50,19 +42,14 @@ function CourseList({
 
 function SuggestedCourses({ onSelect }: CoursePickerProps) {
   const { t } = useTranslation('passport');
-  const origin = useOrigin();
-  const recentCourses = useRecentCourses();
-  const query = useGetSuggestedClubsQuery(origin ? formatNearParameter(origin) : skipToken);
-  const nearbyCourses = (query.data?.clubs ?? [])
-    .flatMap(({ courses, ...club }) =>
-      courses.map((course) => ({ ...club, ...course, clubName: club.name })),
-    )
-    .filter((course) => !recentCourses.some(({ id }) => id === course.id));
+  const { recentCourses, nearbyCourses, nearbyQuery } = useSuggestedCourses();
   return (
     <>
       <CourseList title={t('picker.recent')} courses={recentCourses} onSelect={onSelect} />
       <CourseList title={t('picker.nearby')} courses={nearbyCourses} onSelect={onSelect} />
-      {origin && !query.data && <QueryFallback query={query} skeletonCount={2} />}
+      {!nearbyQuery.isUninitialized && !nearbyQuery.data && (
+        <QueryFallback query={nearbyQuery} skeletonCount={2} />
+      )}
     </>
   );
 }

@@ -52,7 +52,7 @@ function createLengthRow(holes: LayoutHole[], unit: LengthUnit): CardRow {
     kind: 'length',
     label: t(`common:unitNames.${unit}`),
     values: holes.map((hole) => getPrintedLength(hole, unit)),
-    describeValue: (value) => t('spoken.length', { value, unit: t(`unitWords.${unit}`) }),
+    describeValue: (value) => t('spoken.length', { value, unitName: t(`unitWords.${unit}`) }),
   };
 }
 
@@ -60,7 +60,8 @@ function createNamedLengthRow({ name, holes }: LayoutTee, unit: LengthUnit): Car
   return {
     ...createLengthRow(holes, unit),
     label: name,
-    describeValue: (value) => t('spoken.teeLength', { name, value, unit: t(`unitWords.${unit}`) }),
+    describeValue: (value) =>
+      t('spoken.teeLength', { name, value, unitName: t(`unitWords.${unit}`) }),
   };
 }
 
@@ -70,7 +71,7 @@ function createMeasuredRow(holes: LayoutHole[], unit: LengthUnit): CardRow {
     kind: 'measured',
     label: t('rows.measured'),
     values: holes.map((hole) => (hole.printedLength ? null : getMeasuredLength(hole, unit))),
-    describeValue: (value) => t('spoken.measured', { value, unit: t(`unitWords.${unit}`) }),
+    describeValue: (value) => t('spoken.measured', { value, unitName: t(`unitWords.${unit}`) }),
   };
 }
 

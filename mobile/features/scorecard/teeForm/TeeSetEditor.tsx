@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import {
   type CourseCard,
   formatCourseTitle,
+  getListedHoleCount,
   sumHoleValues,
   sumKnownValues,
   TEE_SET_LIMITS,
@@ -107,7 +108,7 @@ export function TeeSetEditor({ title, card, teeSetId }: TeeSetEditorProps) {
           <GenderChips value={gender} onChange={(value) => setValue('gender', value, AS_EDIT)} />
           <UnitChips value={unit} onChange={(value) => setValue('unit', value, AS_EDIT)} />
         </Row>
-        {card.course.holes === null && (
+        {getListedHoleCount(card) === null && (
           <HoleCountChips value={lengths.length} onChange={changeHoleCount} />
         )}
         <RatingFields control={control} holeCount={lengths.length} />

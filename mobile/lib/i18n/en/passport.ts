@@ -32,8 +32,8 @@ export const passport = {
     emptyTitle: 'No rounds yet',
     emptyMessage:
       'Log your first round to stamp the passport. Three rated rounds give you an index.',
-    pending_one: '{{count}} round will sync when you’re back online.',
-    pending_other: '{{count}} rounds will sync when you’re back online.',
+    pending_one: '{{count}} round is saved on this phone, waiting to sync.',
+    pending_other: '{{count}} rounds are saved on this phone, waiting to sync.',
     refused_one: '{{count}} round wasn’t saved. Open it under Rounds to fix it.',
     refused_other: '{{count}} rounds weren’t saved. Open them under Rounds to fix them.',
     draft: 'Draft: {{reason}}',

@@ -46,9 +46,9 @@ export const scorecard = {
   spoken: {
     hole: 'Hole {{number, number}}',
     par: 'par {{value, number}}',
-    length: '{{value, number}} {{unit}}',
-    teeLength: '{{name}} {{value, number}} {{unit}}',
-    measured: '{{value, number}} {{unit}} measured from the map',
+    length: '{{value, number}} {{unitName}}',
+    teeLength: '{{name}} {{value, number}} {{unitName}}',
+    measured: '{{value, number}} {{unitName}} measured from the map',
     index: 'stroke index {{value, number}}',
     received_zero: 'no stroke for you',
     received_one: 'you get {{count}} stroke',
