@@ -1,16 +1,12 @@
 import { logRound } from '@marram/backend/services/rounds';
 import { insertCourseWithHoles, insertRatedCourse } from '@marram/dev/database/cardFactories';
-import { insertClub } from '@marram/dev/database/rowFactories';
 import sql from 'sql-template-tag';
 import { expect, expectNoSeriousAxeViolations, test } from './support/fixtures';
-import { addTeesWithLengths } from './support/scorecards';
+import { addTeesWithLengths, insertRemoteClub, REMOTE_CLUB_NAME } from './support/scorecards';
 
-const CLUB_NAME = 'Tussac Links';
-
-const insertRemoteClub = (db) => insertClub(db, { name: CLUB_NAME, lat: -51.7, lng: -57.85 });
 const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 const getRoundRow = (page, text) =>
-  page.getByRole('button', { name: new RegExp(`^${CLUB_NAME} · .*${text}`) });
+  page.getByRole('button', { name: new RegExp(`^${REMOTE_CLUB_NAME} · .*${text}`) });
 
 /** Opens the passport of a new golfer who has played a round for each of `totals`. */
 async function openPassport({ page, signIn, stack: { db } }, totals) {
@@ -20,7 +16,7 @@ async function openPassport({ page, signIn, stack: { db } }, totals) {
     const round = { ...tee, id: crypto.randomUUID(), playedOn: '2026-05-01', totalStrokes };
     await logRound({ db, getCurrentTime: () => new Date() }, user.id, round);
   }
-  const cardResponse = page.waitForResponse(/\/holes$/);
+  const cardResponse = page.waitForResponse(`**/courses/${tee.courseId}/holes`);
   await page.goto('/passport');
   await (await cardResponse).finished();
   await expect(getRoundRow(page, 'strokes')).toHaveCount(totals.length);
@@ -29,7 +25,7 @@ async function openPassport({ page, signIn, stack: { db } }, totals) {
 
 async function openRoundForm(page) {
   await getButton(page, 'Log round').click();
-  await getButton(page, new RegExp(`^${CLUB_NAME}`)).click();
+  await getButton(page, new RegExp(`^${REMOTE_CLUB_NAME}`)).click();
 }
 
 async function saveTotal(page, total) {
@@ -188,7 +184,7 @@ test('a shared passport opens for anyone until its link is revoked', async ({
 
   await secondPage.goto(sharedText.match(/http\S+/)[0]);
   await expect(secondPage.getByRole('heading', { name: 'Test Golfer' })).toBeVisible();
-  await expect(secondPage.getByText(CLUB_NAME)).toBeVisible();
+  await expect(secondPage.getByText(REMOTE_CLUB_NAME)).toBeVisible();
   await expectNoSeriousAxeViolations(secondPage);
 
   await getButton(page, 'Revoke link').click();

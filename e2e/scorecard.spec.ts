@@ -1,9 +1,6 @@
 import { insertCourseWithHoles, insertTeeSet } from '@marram/dev/database/cardFactories';
-import { insertClub } from '@marram/dev/database/rowFactories';
 import { expect, expectNoSeriousAxeViolations, test } from './support/fixtures';
-import { addTeesWithLengths, getHole } from './support/scorecards';
-
-const insertRemoteClub = (db) => insertClub(db, { lat: -51.7, lng: -57.85 });
+import { addTeesWithLengths, getHole, insertRemoteClub } from './support/scorecards';
 
 async function insertFullCard(db) {
   const course = await insertCourseWithHoles(db, { club: await insertRemoteClub(db) });

@@ -3,6 +3,10 @@ CREATE DOMAIN hole_values AS integer[] CHECK (
   array_ndims(VALUE) = 1 AND array_lower(VALUE, 1) = 1 AND cardinality(VALUE) BETWEEN 1 AND 36
 );
 
+CREATE FUNCTION has_distinct_elements(elements integer[]) RETURNS boolean
+LANGUAGE sql IMMUTABLE STRICT PARALLEL SAFE
+RETURN (SELECT count(DISTINCT element) = count(element) FROM unnest(elements) AS element);
+
 CREATE TABLE tee_sets (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   course_id uuid NOT NULL REFERENCES courses ON DELETE CASCADE,
@@ -25,6 +29,7 @@ CREATE TABLE tee_sets (
   owner_id uuid REFERENCES users ON DELETE CASCADE,
   source_code text NOT NULL DEFAULT 'editor' REFERENCES sources,
   updated_at timestamptz NOT NULL DEFAULT now(),
+  CONSTRAINT stroke_indexes_are_distinct CHECK (has_distinct_elements(stroke_indexes)),
   UNIQUE NULLS NOT DISTINCT (course_id, name, gender, owner_id)
 );
 CREATE INDEX ON tee_sets (owner_id) WHERE owner_id IS NOT NULL;

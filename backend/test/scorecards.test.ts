@@ -61,6 +61,22 @@ describe('GET /courses/:id/holes', () => {
   });
 });
 
+describe('an editor’s SQL', () => {
+  test('cannot repeat a stroke index', async () => {
+    const course = await insertCourseWithHoles(db, { holes: 2 });
+    await expect(insertTeeSet(db, course, { strokeIndexes: [1, 1] })).rejects.toThrow(
+      'stroke_indexes_are_distinct',
+    );
+  });
+
+  test('updates the date of a tee set whose figures it changes', async () => {
+    const course = await insertCourseWithHoles(db, { holes: 2 });
+    const { id } = await insertTeeSet(db, course, { updatedAt: '2020-06-01T00:00:00Z' });
+    await db.execute(sql`UPDATE tee_sets SET slope = 120 WHERE id = ${id}`);
+    expect((await getCard(course.id)).teeSets[0].updatedAt).not.toMatch(/^2020/);
+  });
+});
+
 describe('a golfer’s own tee set', () => {
   async function createInput(overrides = {}) {
     const course = await insertCourseWithHoles(db, { holes: 9 });

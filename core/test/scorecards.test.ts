@@ -58,6 +58,12 @@ describe('a course', () => {
     });
   });
 
+  test('listed with 27 holes and no card has an unknown hole count', () => {
+    expect(buildCourseLayout(createCard({ holeCount: null, course: { holes: 27 } })).holes).toEqual(
+      [],
+    );
+  });
+
   test('has no total par when a hole is missing', () => {
     const layout = buildCourseLayout(createCard({ holeCount: 17, course: { holes: 18 } }));
     expect([layout.holes[17].par, layout.par]).toEqual([null, null]);

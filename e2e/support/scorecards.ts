@@ -1,3 +1,4 @@
+import { insertClub } from '@marram/dev/database/rowFactories';
 import { expect } from '@playwright/test';
 
 /** A hole's column on the card. */
@@ -15,4 +16,11 @@ export async function addTeesWithLengths(page, lengths) {
   await page.keyboard.type(lengths.join(''), { delay: 20 });
   await page.getByRole('button', { name: 'Save' }).click();
   await expect(page.getByRole('radio', { name: 'Yellow (yours)' })).toBeChecked();
+}
+
+export const REMOTE_CLUB_NAME = 'Tussac Links';
+
+/** Far from every club that other journeys count. */
+export function insertRemoteClub(db) {
+  return insertClub(db, { name: REMOTE_CLUB_NAME, lat: -51.7, lng: -57.85 });
 }

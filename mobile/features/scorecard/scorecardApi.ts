@@ -23,12 +23,11 @@ const scorecardApi = api.injectEndpoints({
 });
 
 export const { useGetScorecardQuery, useGetLatestRoundAtCourseQuery } = scorecardApi;
-const { usePrefetch } = scorecardApi;
 
 /** Loads the courses' cards, which also stores them on the device. */
 export function usePrefetchScorecards(courses: { id: string }[]): void {
-  const prefetchScorecard = usePrefetch('getScorecard');
+  const prefetchScorecard = scorecardApi.usePrefetch('getScorecard');
   useEffect(() => {
-    for (const { id } of courses) prefetchScorecard(id);
+    for (const { id } of courses) void prefetchScorecard(id);
   }, [courses, prefetchScorecard]);
 }

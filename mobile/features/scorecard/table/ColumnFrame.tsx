@@ -2,7 +2,7 @@ import type { PropsWithChildren } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Touchable } from '../../../components';
 import { colors } from '../../../lib/theme';
-import type { CardColumn } from './cardColumns';
+import { type CardColumn, describeColumn } from './cardColumns';
 
 export interface HoleSelection {
   number: number;
@@ -10,17 +10,19 @@ export interface HoleSelection {
 }
 
 export interface ColumnProps {
-  column: CardColumn & { number?: number };
+  column: CardColumn;
   selection?: HoleSelection;
 }
 
 /** Makes a column one element for screen readers, and a button when its hole can be selected. */
 export function ColumnFrame({
-  column: { label, number },
+  column,
   selection,
   style,
   children,
 }: PropsWithChildren<ColumnProps & { style: StyleProp<ViewStyle> }>) {
+  const { number } = column;
+  const label = describeColumn(column);
   if (!selection || number === undefined) {
     return (
       <View accessible role="group" aria-label={label} style={style}>

@@ -13,13 +13,13 @@ export interface CardCell {
 /** A hole, or a total over several holes. */
 export interface CardColumn {
   title: string;
-  /** The whole column as one phrase for screen readers. */
-  label: string;
+  /** Undefined for a total. */
+  number?: number;
   cells: CardCell[];
 }
 
 export interface CardBlock {
-  holes: (CardColumn & { number: number })[];
+  holes: CardColumn[];
   total: CardColumn;
 }
 
@@ -34,8 +34,9 @@ export function formatCell({ row, value }: CardCell): string {
   return row.kind === 'strokes' ? formatCourseHandicap(value) : String(value);
 }
 
-/** Golfers say a hole's par before its length, although the card prints the length first. */
-function describeColumn(name: string, cells: CardCell[]): string {
+/** The column as one phrase for screen readers. Golfers say a hole's par before its length. */
+export function describeColumn({ title, number, cells }: CardColumn): string {
+  const name = number === undefined ? title : t('spoken.hole', { number });
   const hasHeadings = cells.some(({ row }) => row.kind === 'heading');
   const parCells = hasHeadings ? [] : cells.filter(({ row }) => row.kind === 'par');
   const phrases = [...new Set([...parCells, ...cells])].map(({ row, value }) =>
@@ -44,14 +45,13 @@ function describeColumn(name: string, cells: CardCell[]): string {
   return joinPhrases([name, ...phrases]);
 }
 
-function createHoleColumn(rows: CardRow[], holeIndex: number, number: number) {
+function createHoleColumn(rows: CardRow[], holeIndex: number, number: number): CardColumn {
   const par = rows.find(({ kind }) => kind === 'par')?.values[holeIndex];
   const cells = rows.map((row): CardCell => {
     const value = row.values[holeIndex] ?? null;
     return { row, value, overPar: row.kind === 'score' && value && par ? value - par : undefined };
   });
-  const label = describeColumn(t('spoken.hole', { number }), cells);
-  return { number, title: String(number), label, cells };
+  return { number, title: String(number), cells };
 }
 
 function createTotalColumn(rows: CardRow[], holeIndexes: number[], title: string): CardColumn {
@@ -59,7 +59,7 @@ function createTotalColumn(rows: CardRow[], holeIndexes: number[], title: string
     const values = holeIndexes.map((index) => row.values[index] ?? null);
     return { row, value: isSummable(row) ? sumHoleValues(values) : null };
   });
-  return { title, label: describeColumn(title, cells), cells };
+  return { title, cells };
 }
 
 /** Rows without any known value are left out, except for a score row that awaits its entries. */
