@@ -37,6 +37,7 @@ const test = baseTest.extend({
 });
 
 const getButton = (scope, name) => scope.getByRole('button', { name, exact: true });
+const getSlotTiles = (scope) => scope.getByRole('button', { name: /^\d+:\d+ [ap]m, / });
 const getCourseCards = (page) => page.getByRole('group', { name: /Links$/ });
 
 async function openTeeTimes(page) {
@@ -64,7 +65,7 @@ test('check 7: a pin reads 3, and 2 within 5 s of the feed removing a slot', asy
   await course.patchDay(area.date, { remove: ['08:30'] });
   await expect(pins).toHaveText(['2'], { timeout: 5000 });
   await pins.click();
-  await expect(page.getByRole('button', { name: / am, / })).toHaveText([/7:40/, /9:20/]);
+  await expect(getSlotTiles(page)).toHaveText([/7:40/, /9:20/]);
 });
 
 test('filters narrow the list, and sorting by price reorders it', async ({ page, area }) => {
@@ -207,6 +208,40 @@ test('a slot vanishes at its start time', async ({ page, area }) => {
   await page.clock.setSystemTime(getInstantInZone(area.date, '07:39', 'America/Los_Angeles'));
   await page.clock.fastForward('01:00');
   await expect(page.getByText('2 times at 1 course')).toBeVisible();
+});
+
+test("a club's page shows its next times live, and its whole day for a party", async ({
+  page,
+  area,
+}) => {
+  const lateSlots = [createFeedSlot('14:00'), createFeedSlot('15:00', { openSpots: 2 })];
+  const course = await area.addCourse('Mesa Links', [...THREE_SLOTS, ...lateSlots]);
+  await page.goto(`/club/${course.club.id}`);
+  await expect(page.getByText('Live', { exact: true })).toBeVisible();
+  await course.patchDay(area.date, { remove: ['07:40'] });
+  await expect(getSlotTiles(page)).toHaveText([/8:30/, /9:20/, /2:00 pm/]);
+
+  await getButton(page, 'See all tee times, 1 more').click();
+  const daySheet = page.getByRole('dialog', { name: 'Tee times' });
+  await expect(getSlotTiles(daySheet)).toHaveCount(4);
+  await daySheet.getByRole('radio', { name: '3 players' }).click();
+  await expect(getSlotTiles(daySheet)).toHaveCount(3);
+  await expectNoSeriousAxeViolations(page);
+
+  await getSlotTiles(daySheet).first().click();
+  await expect(page.getByText('$204')).toBeVisible();
+});
+
+test('a club without a feed says how to get a time', async ({ page, area }) => {
+  for (const [columns, expectedText] of [
+    [{ phone: '+1 775 555 0100' }, 'Call +1 775 555 0100'],
+    [{ accessType: 'private' }, 'Tee times are for members and their guests.'],
+    [{}, 'Search the web'],
+  ]) {
+    const { club } = await area.addCourse('Quiet Links', null, columns);
+    await page.goto(`/club/${club.id}`);
+    await expect(page.getByText(expectedText)).toBeVisible();
+  }
 });
 
 test.describe('with location denied', () => {

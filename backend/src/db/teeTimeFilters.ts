@@ -1,11 +1,6 @@
 // The SQL form of core's getMatchingSlots, for every filter but holes.
 // backend/test/teeTimes/sqlFilters.test.ts holds the two forms to the same results.
-import {
-  SHEET_CONFIRMED_MS,
-  SHEET_EXPIRY_MS,
-  type TeeTimeFilter,
-  toMinuteOfDay,
-} from '@marram/core';
+import { SHEET_EXPIRY_MS, type TeeTimeFilter, toMinuteOfDay } from '@marram/core';
 import sql, { empty, type Sql } from 'sql-template-tag';
 
 export interface TeeTimeCriteria extends Omit<TeeTimeFilter, 'holes'> {
@@ -62,14 +57,12 @@ export function hasMatchingTeeTime(courseId: Sql, criteria: TeeTimeCriteria): Sq
 
 /**
  * A one-row subquery for a LATERAL join. Its columns are slot_count, lowest_price_cents (null when
- * no matching slot is priced), currency and is_unconfirmed. hasFeed is the course's has_feed flag.
+ * no matching slot is priced) and currency. hasFeed is the course's has_feed flag.
  */
 export function selectTeeTimeSummary(courseId: Sql, hasFeed: Sql, criteria: TeeTimeCriteria): Sql {
-  const confirmedSince = new Date(criteria.now.getTime() - SHEET_CONFIRMED_MS);
   return sql`(
     SELECT count(*) AS slot_count, min(slot.price_cents) AS lowest_price_cents,
-      min(sheet.currency COLLATE "C") AS currency,
-      max(sheet.checked_at) < ${confirmedSince} AS is_unconfirmed
+      min(sheet.currency COLLATE "C") AS currency
     FROM tee_sheets sheet, LATERAL (${selectMatchingSlots(criteria)}) slot
     WHERE ${hasFeed} AND sheet.course_id = ${courseId} AND ${matchSheet(criteria)}
   )`;

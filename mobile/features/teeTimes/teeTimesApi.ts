@@ -6,8 +6,7 @@ import {
   type TeeTimeScope,
   type TeeTimesResponse,
 } from '@marram/core';
-import { api, type Cached, type RequestError } from '../../lib/api';
-import { i18n } from '../../lib/i18n';
+import { api, type Cached } from '../../lib/api';
 import type { SheetQuery } from './sync/teeSheetSync';
 
 // One key for all areas and days: a fortnight of sheets would evict every other stored response.
@@ -28,18 +27,12 @@ export const teeTimesApi = api.injectEndpoints({
   endpoints: (build) => ({
     // A query would share a request that began before the caller's subscription was acknowledged.
     loadTeeSheets: build.mutation<Cached<TeeTimesResponse>, SheetQuery>({
-      async queryFn(query, _queryApi, _options, baseQuery) {
-        const result = await baseQuery({
-          url: '/teetimes',
-          params: { ...toScopeParameters(query.scope), date: query.date },
-          offlineCacheKey: 'near' in query.scope ? AREA_CACHE_KEY : undefined,
-        });
-        if (result.error) return { error: result.error };
-        const response = result.data as Cached<TeeTimesResponse>;
-        if (!response.isOutdated || isResponseFor(query, response)) return { data: response };
-        const error: RequestError = { kind: 'offline', message: i18n.t('errors.offline') };
-        return { error };
-      },
+      query: (query) => ({
+        url: '/teetimes',
+        params: { ...toScopeParameters(query.scope), date: query.date },
+        offlineCacheKey: 'near' in query.scope ? AREA_CACHE_KEY : undefined,
+        isCachedResponseUsable: (response) => isResponseFor(query, response as TeeTimesResponse),
+      }),
     }),
     getDirectBookingClubs: build.query<DirectBookingResponse, TeeTimeArea>({
       query: (area) => ({ url: '/teetimes/direct', params: toScopeParameters(area) }),

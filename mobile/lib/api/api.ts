@@ -9,12 +9,14 @@ import { CACHE_TAGS } from './tags';
 export interface EndpointRequest extends ApiRequest {
   /** Stores each response on the device under this key, to serve when the server is unreachable. */
   offlineCacheKey?: string;
+  /** For a key that several requests share: whether the stored response answers this one. */
+  isCachedResponseUsable?: (response: object) => boolean;
 }
 
 /** The result of an endpoint with an offlineCacheKey. `isOutdated` marks the stored copy. */
 export type Cached<Response> = Response & { isOutdated?: true };
 
-function sendCachedRequest(request: ApiRequest, key: string, signal: AbortSignal) {
+function sendCachedRequest(request: EndpointRequest, key: string, signal: AbortSignal) {
   const thunk: AppThunk<Promise<ApiResult>> = async (dispatch, getState, { crashReporter }) => {
     const userId = selectUserId(getState());
     const result = await dispatch(sendRequest(request, signal));
@@ -25,7 +27,8 @@ function sendCachedRequest(request: ApiRequest, key: string, signal: AbortSignal
       writeCachedResponse(userId, key, result.data).catch(reportError);
     } else if (isTransientError(result.error)) {
       const response = await readCachedResponse(userId, key).catch(reportError);
-      if (response) return { data: { ...response, isOutdated: true } };
+      const isUsable = response && (request.isCachedResponseUsable?.(response) ?? true);
+      if (isUsable) return { data: { ...response, isOutdated: true } };
     } else {
       removeCachedResponse(userId, key).catch(reportError);
     }

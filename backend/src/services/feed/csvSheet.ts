@@ -22,6 +22,7 @@ import {
 import { describeSkippedTime } from './slots';
 
 const MAX_DAYS_PER_FILE = 92;
+const SPAN_LIMIT_REASON = `a file spans at most ${MAX_DAYS_PER_FILE} days`;
 
 type CsvDay = Omit<FeedDay, 'generatedAt'>;
 type CsvCourse = Pick<SheetCourse, 'timeZone' | 'country'>;
@@ -41,6 +42,7 @@ function groupRowsByDate(rows: SheetRow[]): Map<string, SheetRow[]> {
     const dateRows = rowsByDate.get(date) ?? [];
     dateRows.push(row);
     rowsByDate.set(date, dateRows);
+    if (rowsByDate.size > MAX_DAYS_PER_FILE) throw row.createError('date', SPAN_LIMIT_REASON);
   }
   return rowsByDate;
 }
@@ -58,8 +60,7 @@ function getDateRange(rowsByDate: Map<string, SheetRow[]>, lastAllowedDate: stri
 
   const dayCount = moment.utc(lastDate).diff(moment.utc(firstDate), 'days') + 1;
   if (dayCount > MAX_DAYS_PER_FILE) {
-    const reason = `a file spans at most ${MAX_DAYS_PER_FILE} days, and this one starts on ${firstDate}`;
-    throw lastDateRow.createError('date', reason);
+    throw lastDateRow.createError('date', `${SPAN_LIMIT_REASON}, and its first is ${firstDate}`);
   }
   return Array.from({ length: dayCount }, (_, offset) => addDaysToDate(firstDate, offset));
 }

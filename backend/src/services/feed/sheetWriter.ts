@@ -14,7 +14,7 @@ import { findSheet, type SheetCourse, type StoredSheet, upsertSheet } from '../.
 import { ConflictError, InvalidInputError } from '../../errors';
 import { diffSlots, hasPrices, toTeeTimeSlots } from './slots';
 
-export const MAX_DAYS_AHEAD = 400;
+const MAX_DAYS_AHEAD = 400;
 const MAX_CLOCK_SKEW_MINUTES = 5;
 // A server that reads a sheet more versions than this after a notification makes clients reload.
 const RETAINED_VERSION_COUNT = 8;

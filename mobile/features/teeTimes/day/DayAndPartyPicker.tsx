@@ -1,7 +1,7 @@
 import { type Coordinates, MAX_PARTY_SIZE } from '@marram/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Column, RadioChips } from '../../../components';
+import { Chip, ChipGroup, Column } from '../../../components';
 import { spacing } from '../../../lib/theme';
 import { useTeeTimeSearch } from '../teeTimesSlice';
 import { DayStrip } from './DayStrip';
@@ -13,18 +13,23 @@ export function PartySizeChips({ onChange }: { onChange?: () => void }) {
   const { t } = useTranslation('teeTimes');
   const { search, updateSearch } = useTeeTimeSearch();
   return (
-    <RadioChips
-      label={t('players.title')}
-      options={[
-        { value: null, label: t('players.any') },
-        ...PARTY_SIZES.map((count) => ({ value: count, label: t('players.count', { count }) })),
-      ]}
-      value={search.players}
-      onChange={(players) => {
-        updateSearch({ players });
-        onChange?.();
-      }}
-    />
+    <ChipGroup role="radiogroup" label={t('players.title')}>
+      {[null, ...PARTY_SIZES].map((players) => (
+        <Chip
+          key={String(players)}
+          role="radio"
+          icon={players === null ? undefined : 'person'}
+          label={players === null ? t('players.any') : String(players)}
+          aria-label={players === null ? t('players.any') : t('players.count', { count: players })}
+          isSelected={players === search.players}
+          onPress={() => {
+            updateSearch({ players });
+            onChange?.();
+          }}
+          style={styles.partySize}
+        />
+      ))}
+    </ChipGroup>
   );
 }
 
@@ -42,5 +47,6 @@ export function DayAndPartyPicker({ position }: { position: Coordinates | null }
 }
 
 const styles = StyleSheet.create({
+  partySize: { flexGrow: 1, paddingHorizontal: spacing.sm },
   fullWidth: { marginHorizontal: -spacing.gutter },
 });

@@ -31,7 +31,7 @@ export function OfferActions({ offer, onNavigate }: { offer: Offer; onNavigate: 
     <Column gap="md">
       <Button
         variant="primary"
-        label={t('slot.book')}
+        label={t(booking.kind === 'search' ? 'slot.findCourse' : 'slot.book')}
         hint={t(`club.actions.${booking.kind}`, { phone: course.phone ?? '' })}
         trailingIcon={booking.icon}
         onPress={() => openExternalUrl(booking.url)}

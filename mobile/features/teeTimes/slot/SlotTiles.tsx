@@ -37,22 +37,20 @@ function StandaloneSlotSheet({ slot, date, onClose }: SelectedSlot & { onClose: 
 
 interface SlotTilesProps {
   teeTimes: NextTeeTimes;
-  /** Narrow screens and large text show fewer. */
-  maxCount?: number;
   isCompact?: boolean;
   /** Adds a tile that counts the slots that are not shown. */
   onMorePress?: () => void;
 }
 
 /** A course's next tee times, each of which opens its slot sheet. */
-export function SlotTiles({ teeTimes, maxCount = 3, isCompact, onMorePress }: SlotTilesProps) {
+export function SlotTiles({ teeTimes, isCompact, onMorePress }: SlotTilesProps) {
   const nowMs = useCurrentMinute();
   const columnCount = useSlotColumnCount();
   const [selection, setSelection] = useState<SelectedSlot | null>(null);
   const { date, timeZone } = teeTimes;
 
   const upcomingSlots = getMatchingSlots(teeTimes, {}, nowMs);
-  const slots = upcomingSlots.slice(0, Math.min(maxCount, columnCount));
+  const slots = upcomingSlots.slice(0, columnCount);
   const startedCount = teeTimes.slots.length - upcomingSlots.length;
   const hiddenCount = teeTimes.slotCount - startedCount - slots.length;
 

@@ -26,7 +26,7 @@ export interface Offer {
   rate: TeeTimeRate;
 }
 
-export interface OfferFact {
+interface OfferFact {
   label: string;
   value: string;
   color?: ColorName;
@@ -39,19 +39,22 @@ export function formatSlotPrice({ priceCents, currency, rates }: TeeTimeSlot): s
   return rates.length > 1 ? t('price.from', { price }) : price;
 }
 
-/** The price and, where it fits on the tile, the fact that qualifies it most. */
+function getPriceQualifier({ openSpots, rates: [rate] }: TeeTimeSlot): string {
+  const spots = t('slot.spots', { count: openSpots });
+  if (openSpots < MAX_PARTY_SIZE) return spots;
+  if (rate?.holes === 9) return i18n.t('holeCount', { count: rate.holes });
+  return rate?.cart === 'included' ? t('tiles.cartIncluded') : spots;
+}
+
+/** The price and, for a single rate, the fact that matters most. It wraps only between the two. */
 export function formatTileCaption(slot: TeeTimeSlot): string {
   const price = formatSlotPrice(slot);
   if (slot.priceCents === null || slot.rates.length > 1) return price;
-  const spots = t('slot.spots', { count: slot.openSpots });
-  if (slot.openSpots < MAX_PARTY_SIZE) return joinFacts([price, spots]);
-  const [rate] = slot.rates;
-  if (rate?.holes === 9) return joinFacts([price, i18n.t('holeCount', { count: rate.holes })]);
-  return joinFacts([price, rate?.cart === 'included' ? t('tiles.cartIncluded') : spots]);
+  return joinFacts([price, getPriceQualifier(slot).replace(/ /g, '\u00a0')]);
 }
 
 /** "18 holes, walking". Empty when the club said neither. */
-export function describeRound({ holes, cart }: TeeTimeRate): string {
+function describeRound({ holes, cart }: TeeTimeRate): string {
   const transport = cart && t(cart === 'included' ? 'slot.withCart' : 'slot.walking');
   return [holes && i18n.t('holeCount', { count: holes }), transport].filter(Boolean).join(', ');
 }

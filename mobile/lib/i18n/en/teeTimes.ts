@@ -136,6 +136,7 @@ export const teeTimes = {
     partyMismatch: 'This tee time no longer takes a party of {{count}}.',
     otherTimes: 'See other times',
     book: 'Book with course',
+    findCourse: 'Find the course online',
     send: 'Send to a circle',
     copy: 'Copy details',
     copied: 'Details copied',
