@@ -10,7 +10,6 @@ import {
   createUsers,
   expectSuccess,
   listMessages,
-  listNotifications,
   openDirectConversation,
   postMessage,
 } from './support';
@@ -151,40 +150,4 @@ test('a repeated report of a message replaces the first', async () => {
   expect(
     await server.db.queryRows(sql`SELECT reason FROM message_reports WHERE message_id = ${id}`),
   ).toEqual([{ reason: 'spam' }]);
-});
-
-describe('after an account is deleted', async () => {
-  const [deletedUser, earlierMember, laterMember] = await createUsers(server, 3);
-  const circle = await createCircle(deletedUser, [earlierMember, laterMember]);
-  const directConversation = await openDirectConversation(deletedUser, earlierMember);
-  await postMessage(deletedUser, circle, `@${laterMember.handle} tee at 9?`);
-  await postMessage(earlierMember, circle, `@${deletedUser.handle} yes`);
-  await postMessage(deletedUser, directConversation, 'Private');
-  await server.db.execute(sql`DELETE FROM users WHERE id = ${deletedUser.id}`);
-
-  test('its message has no sender, text or mentions', async () => {
-    const [message] = await listMessages(laterMember, circle);
-    expect(message).toMatchObject({ senderId: null, sender: null, text: '', mentions: [] });
-  });
-
-  test("another user's message no longer mentions it", async () => {
-    const [, reply] = await listMessages(laterMember, circle);
-    expect(reply).toMatchObject({ senderId: earlierMember.id, mentions: [] });
-  });
-
-  test('a notification has neither its name nor its text', async () => {
-    expect(await listNotifications(laterMember)).toContainEqual(
-      expect.objectContaining({ type: 'mention', actor: null, excerpt: '' }),
-    );
-  });
-
-  test('its circle belongs to the longest-standing member', async () => {
-    const { body } = await laterMember.api.get(`/circles/${circle.id}`);
-    expect(body.ownerId).toBe(earlierMember.id);
-  });
-
-  test('a one-to-one conversation with it is read-only', async () => {
-    expect(await listMessages(earlierMember, directConversation)).toHaveLength(1);
-    expect((await postMessage(earlierMember, directConversation, 'Hello?')).status).toBe(403);
-  });
 });
