@@ -30,6 +30,7 @@ describe('readCsv', () => {
     ['headers in another case and order', 'RATING,Stroke Index ,Name\n71.5,7,Café\n,8,B'],
     ['a title above the header', 'Cards, 2027\n\nname;stroke_index;rating\nCafé;7;71.5\nB;8;'],
     ['empty rows', 'name,stroke_index,rating\n\nCafé,7,71.5\n,,\n  \nB,8\n,,\n'],
+    ['a totals row', 'name,stroke_index,rating\nCafé,7,71.5\nB,8,\nTotal,15,71.5'],
     ['quotes after spaces', 'name, stroke_index, rating\n"Café", "7", "71,5"\nB, 8, '],
     ['an unknown column', 'name,note,stroke_index,rating\nCafe\u0301,x,7.0,71.5\nB,,8,'],
   ])('reads %s', (_description, text) => {

@@ -3,7 +3,7 @@ import {
   beginImport,
   type CatalogueChanges,
   replaceNotes,
-  upsertPlaces,
+  stagePlaces,
   upsertRecords,
   upsertRegions,
 } from '../db/catalogue';
@@ -11,7 +11,7 @@ import type { Database, Queryable } from '../db/database';
 import type { Note } from './model';
 import { type FileContent, RefusedFileError } from './read/content';
 import { listSourceFiles, readSourceFile } from './read/files';
-import { rebuildCatalogue } from './rebuild';
+import { type ProgressListener, rebuildCatalogue } from './rebuild';
 
 export interface ImportReport {
   importedFiles: string[];
@@ -27,20 +27,16 @@ function storeContent(db: Queryable, content: FileContent): Promise<void> {
     case 'regions':
       return upsertRegions(db, content.rows);
     case 'places':
-      return upsertPlaces(db, content.rows);
+      return stagePlaces(db, content.rows);
     case 'records':
       return upsertRecords(db, content.rows);
   }
 }
 
-/**
- * Imports files and directories in one transaction. A refused file is reported and skipped, and the
- * others are stored.
- */
-export async function importCatalogue(
-  db: Database,
+async function importPaths(
+  transaction: Queryable,
   paths: readonly string[],
-  onProgress: (message: string) => void = () => undefined,
+  onProgress: ProgressListener,
 ): Promise<ImportReport> {
   const report: ImportReport = {
     importedFiles: [],
@@ -58,20 +54,34 @@ export async function importCatalogue(
     paths.map((path) => listSourceFiles(path).catch(reportRefusal(path))),
   );
 
-  await db.runTransaction(async (transaction) => {
-    await beginImport(transaction);
-    for (const path of pathLists.flatMap((filePaths) => filePaths ?? [])) {
-      const content = await readSourceFile(path).catch(reportRefusal(path));
-      if (!content) continue;
-      await storeContent(transaction, content);
-      report.importedFiles.push(path);
-      report.notes = report.notes.concat(content.notes ?? []);
-      onProgress(`Read ${path}: ${content.rows.length} ${content.type}`);
-    }
-    if (report.importedFiles.length === 0) return;
-    Object.assign(report, await rebuildCatalogue(transaction, report.notes, onProgress));
-    await replaceNotes(transaction, report.notes);
-  });
+  await beginImport(transaction);
+  for (const path of pathLists.flatMap((filePaths) => filePaths ?? [])) {
+    const content = await readSourceFile(path).catch(reportRefusal(path));
+    if (!content) continue;
+    await storeContent(transaction, content);
+    report.importedFiles.push(path);
+    report.notes = report.notes.concat(content.notes ?? []);
+    onProgress(`Read ${path} (${content.type}: ${content.rows.length})`);
+  }
+  if (report.importedFiles.length === 0) return report;
+
+  const result = await rebuildCatalogue(transaction, report.notes, onProgress);
+  await replaceNotes(transaction, report.notes);
+  return { ...report, ...result };
+}
+
+/**
+ * Imports files and directories in one transaction. A refused file is reported and skipped, and the
+ * others are stored.
+ */
+export async function importCatalogue(
+  db: Database,
+  paths: readonly string[],
+  onProgress: ProgressListener = () => undefined,
+): Promise<ImportReport> {
+  const report = await db.runTransaction((transaction) =>
+    importPaths(transaction, paths, onProgress),
+  );
   if (report.importedFiles.length > 0) await analyzeDatabase(db);
   return report;
 }

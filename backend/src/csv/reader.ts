@@ -4,6 +4,7 @@ import { CsvRow } from './row';
 
 const DELIMITERS = [',', ';', '\t'];
 const MAX_HEADER_ROW_NUMBER = 30;
+const TOTALS_LABEL_PATTERN = /^(grand )?totals?:?$/i;
 const PARSER_OPTIONS = {
   bom: true,
   ltrim: true,
@@ -77,7 +78,7 @@ export function findCsvColumns(text: string, columns: CsvColumns): string[] {
   return findHeader(text, columns).names.filter(Boolean);
 }
 
-/** The non-empty rows below the header. Throws a CsvError. Unknown columns are ignored. */
+/** The data rows below the header. Throws a CsvError. Unknown columns are ignored. */
 export function readCsv<Column extends string>(
   text: string,
   columns: CsvColumns<Column>,
@@ -89,7 +90,8 @@ export function readCsv<Column extends string>(
   for (const [rowIndex, record] of parseRecords(text, header.delimiter).entries()) {
     const cells = record.map((cell) => cell.replaceAll('\0', '').trim());
     const cellCount = cells.findLastIndex(Boolean) + 1;
-    if (rowIndex <= header.rowIndex || cellCount === 0) continue;
+    const isTotalsRow = TOTALS_LABEL_PATTERN.test(cells.find(Boolean) ?? '');
+    if (rowIndex <= header.rowIndex || cellCount === 0 || isTotalsRow) continue;
     if (cellCount > header.names.length) {
       throw new CsvError(
         `Row ${rowIndex + 1}, column ${cellCount}: the row has more cells than the header. ` +

@@ -1,10 +1,11 @@
+import { stripVTControlCharacters } from 'node:util';
 import { countCharacters } from '@marram/core';
 import { CellError } from './errors';
 import type { CellParser } from './row';
 
 /** Composes accents, and replaces each run of white space and control characters with a space. */
 export function toSingleLine(text: string): string {
-  return text
+  return stripVTControlCharacters(text)
     .toWellFormed()
     .normalize('NFC')
     .replace(/[\s\p{Cc}]+/gu, ' ')

@@ -14,5 +14,6 @@ export function readPosition(row: CsvRow<'lat' | 'lng'>): Coordinates {
 
 /** An editor's row has no id. Its names and its position to about 1 km identify it. */
 export function createEditorKey({ lat, lng }: Coordinates, ...names: string[]): string {
-  return `editor:${lat.toFixed(2)},${lng.toFixed(2)}:${names.join(':').toLowerCase()}`;
+  const text = names.join(':').normalize('NFKC').toLowerCase().replaceAll('.', '');
+  return `editor:${lat.toFixed(2)},${lng.toFixed(2)}:${text}`;
 }

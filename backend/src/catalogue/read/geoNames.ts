@@ -1,3 +1,4 @@
+import { toSingleLine } from '../../csv';
 import type { PlaceRow } from '../../db/catalogue';
 import { isPresent } from '../collections';
 import { repairCapitalization } from '../names/spelling';
@@ -55,7 +56,7 @@ class TableLine {
   }
 
   getName(column: number): string {
-    return this.getMatch(column, /^[^\uFFFD]{1,200}$/, 'a name in UTF-8').normalize('NFC');
+    return toSingleLine(this.getMatch(column, /^[^\uFFFD]{1,200}$/, 'a name in UTF-8'));
   }
 
   getCountry(column: number): string {

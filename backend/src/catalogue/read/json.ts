@@ -9,7 +9,7 @@ export function parseJson<Value>(text: string, schema: z.ZodType<Value>): Value 
   try {
     json = JSON.parse(text);
   } catch (error) {
-    throw new RefusedFileError(`Invalid JSON (${(error as SyntaxError).message}).`);
+    throw new RefusedFileError(`Invalid JSON (${toSingleLine((error as SyntaxError).message)}).`);
   }
   const result = schema.safeParse(json);
   if (result.success) return result.data;

@@ -111,7 +111,8 @@ export function readOpenStreetMap(text: string): FileContent {
     const id = elementId ?? hashContent([tags.name, tags.golf, geometry]);
     const records = geometry ? readFeature({ id, tags, geometry }) : [];
     rows.push(...records);
-    if (records.length === 0) {
+    // osmium exports every area a second time as a line.
+    if (records.length === 0 && readFeature !== readShapes) {
       const reason = 'Feature set aside: no name, hole number or usable geometry';
       notes.push({ reason, subject: elementId ?? `Feature ${index + 1}` });
     }

@@ -39,6 +39,11 @@ const parseUnitCell = createChoiceParser(lengthUnitSchema.options, {
 });
 const parseHoleCell = createIntegerParser(1, 36);
 
+/** False for the Out, In and Total rows of a printed card. */
+function isHoleRow(row: Row): boolean {
+  return !/^(out|in|total)$/i.test(row.getRequired('hole', String));
+}
+
 function getTeeKey(row: Row): string {
   return createEditorKey(
     readPosition(row),
@@ -118,7 +123,7 @@ function toListing(key: string, rows: [Row, ...Row[]], notes: Note[]): Listing {
 /** One listing for each tee set. */
 export function readScorecardCsv(text: string): FileContent {
   const notes: Note[] = [];
-  const rowsByTee = groupBy(readCsv(text, SCORECARD_COLUMNS), getTeeKey);
+  const rowsByTee = groupBy(readCsv(text, SCORECARD_COLUMNS).filter(isHoleRow), getTeeKey);
   const listings = [...rowsByTee].map(([key, rows]) => toListing(key, rows, notes));
   return { type: 'records', rows: listings.map(toListingRecord), notes };
 }

@@ -3,6 +3,7 @@ import type { TableRow } from '../../db/catalogue';
 import { groupBy } from '../collections';
 import { type Club, getSourceCodes } from '../match/model';
 import { createNote, type Listing, type Note } from '../model';
+import { isShortCourse } from '../names/compare';
 import { normalizePhone } from '../normalize/contacts';
 import type { Gazetteer } from '../normalize/gazetteer';
 import { mergeDetails } from '../normalize/releases';
@@ -25,6 +26,14 @@ function selectPhone(listings: readonly Listing[], country: string | null, notes
     notes.push(createNote('Phone number set aside: not a real number', listing));
   }
   return undefined;
+}
+
+/** That of the oldest course. A short course is a later addition, whose year is not the club's. */
+function selectYearBuilt({ listings }: Club): number | undefined {
+  const years = listings
+    .filter(({ course }) => !course || !isShortCourse(course))
+    .flatMap(({ details }) => details.yearBuilt ?? []);
+  return years.length > 0 ? Math.min(...years) : undefined;
 }
 
 export function toClubRow(
@@ -58,7 +67,7 @@ export function toClubRow(
     booking_url: details.bookingUrl,
     photo_urls: details.photoUrls ?? [],
     architect: details.architect,
-    year_built: details.yearBuilt,
+    year_built: selectYearBuilt(club),
     source_codes: getSourceCodes(listings),
   };
 }

@@ -5,6 +5,7 @@ import type { Club, Course } from '../match/model';
 
 const UUID_NAMESPACE = '6f1d2c0e-8a54-4b7e-9d1a-3c5e7b9f2a46';
 
+export type Links = ReadonlyMap<string, ListingLink>;
 export type RowIds = ReadonlyMap<Club | Course, string>;
 
 interface Claim {
@@ -38,7 +39,7 @@ function resolveClaims(claims: Claim[], reservedIds: ReadonlySet<string | null>)
 }
 
 /** A club or course keeps its pinned id, or else the id that most of its listings had. */
-export function assignIds(clubs: readonly Club[], links: ReadonlyMap<string, ListingLink>): RowIds {
+export function assignIds(clubs: readonly Club[], links: Links): RowIds {
   const findLinks = (keys: string[]) => keys.map((key) => links.get(key)).filter(isPresent);
   const claims = clubs.flatMap((club): Claim[] => [
     {

@@ -12,7 +12,7 @@ export interface ListingLink {
   isCoursePinned: boolean;
 }
 
-interface EditedCourse extends ListingLink, Coordinates {
+export interface EditedCourse extends ListingLink, Coordinates {
   /** The club's name. */
   name: string;
   courseName: string;
@@ -58,16 +58,17 @@ export function upsertLinks(
   );
 }
 
-/** Finds a list under its imported name, which an editor may have changed, or under its live one. */
-export async function findRankingListId(
-  db: Queryable,
-  { name, publisher, year }: { name: string; publisher: string; year: number },
-): Promise<string | null> {
-  const hasName = sql`(name, publisher, year) = (${name}, ${publisher}, ${year})`;
-  const { id } = await db.queryRow<{ id: string | null }>(sql`
-    SELECT coalesce(
-      (SELECT id FROM imported.ranking_lists WHERE ${hasName}),
-      (SELECT id FROM ranking_lists WHERE ${hasName})
-    ) AS id`);
-  return id;
+export interface RankingListId {
+  id: string;
+  name: string;
+  publisher: string;
+  year: number;
+}
+
+/** Each list under its imported name, which an editor may have changed, then under its live one. */
+export function listRankingListIds(db: Queryable): Promise<RankingListId[]> {
+  return db.queryRows(sql`
+    SELECT id, name, publisher, year, false AS is_live FROM imported.ranking_lists
+    UNION ALL SELECT id, name, publisher, year, true FROM ranking_lists
+    ORDER BY is_live`);
 }

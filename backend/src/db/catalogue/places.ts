@@ -3,6 +3,14 @@ import sql from 'sql-template-tag';
 import type { Queryable } from '../database';
 import { executeBulk, executeInBatches, removeDuplicates } from './batches';
 
+const COLUMNS = sql`
+  name, postcode, region, region_key, region_code, country, lat, lng, population, time_zone,
+  alternate_names`;
+const SELECT_STAGED_PLACES = sql`
+  SELECT id, place.name, postcode, coalesce(region, regions.name) AS region, region_key,
+    nullif(region_code, '') AS region_code, country, lat, lng, population, time_zone, alternate_names
+  FROM staged_places AS place LEFT JOIN imported.regions ON regions.key = place.region_key`;
+
 export interface RegionRow {
   /** "US.CA". */
   key: string;
@@ -49,29 +57,49 @@ export async function upsertRegions(db: Queryable, rows: readonly RegionRow[]): 
   );
 }
 
-export function upsertPlaces(db: Queryable, rows: readonly PlaceRow[]): Promise<void> {
-  const columns = sql`name, postcode, region, region_key, region_code, country, lat, lng, population, time_zone, alternate_names`;
-  return executeInBatches(
-    db,
-    removeDuplicates(rows, ({ id }) => id),
-    (json) => sql`
-      WITH incoming (id, ${columns}) AS (
-        SELECT id, place.name, postcode, coalesce(region, regions.name), region_key,
-          nullif(region_code, ''), country, lat, lng, population, time_zone, alternate_names
-        FROM json_populate_recordset(NULL::places, ${json}) AS place
-        LEFT JOIN imported.regions ON regions.key = place.region_key
-      )
-      INSERT INTO places (id, ${columns})
-      SELECT * FROM incoming
-      WHERE (id, ${columns}) IS DISTINCT FROM (SELECT (id, ${columns}) FROM places WHERE id = incoming.id)
-      ON CONFLICT (id) DO UPDATE SET (${columns}) = (SELECT ${columns} FROM (SELECT excluded.*) AS place)`,
+export async function createPlaceStage(transaction: Queryable): Promise<void> {
+  await executeBulk(
+    transaction,
+    sql`
+      CREATE TEMPORARY TABLE staged_places ON COMMIT DROP AS SELECT id, ${COLUMNS} FROM places WITH NO DATA;
+      ALTER TABLE staged_places ADD PRIMARY KEY (id)`,
   );
 }
 
-export function listPlaces(db: Queryable): Promise<Place[]> {
-  return db.queryRows(sql`
-    SELECT name, postcode, region, region_code, country, lat, lng, population, time_zone
-    FROM places ORDER BY id COLLATE "C"`);
+/** Staged places count for listPlaces at once, and for the app after publishPlaces. */
+export function stagePlaces(transaction: Queryable, rows: readonly PlaceRow[]): Promise<void> {
+  return executeInBatches(
+    transaction,
+    rows,
+    (json) => sql`
+      INSERT INTO staged_places SELECT * FROM json_populate_recordset(NULL::staged_places, ${json})
+      ON CONFLICT DO NOTHING`,
+  );
+}
+
+export function publishPlaces(transaction: Queryable): Promise<number> {
+  return executeBulk(
+    transaction,
+    sql`
+      INSERT INTO places (id, ${COLUMNS})
+      SELECT * FROM (${SELECT_STAGED_PLACES}) AS staged
+      WHERE (id, ${COLUMNS}) IS DISTINCT FROM (SELECT (id, ${COLUMNS}) FROM places WHERE id = staged.id)
+      ON CONFLICT (id) DO UPDATE SET (${COLUMNS}) = (SELECT ${COLUMNS} FROM (SELECT excluded.*) AS place)`,
+  );
+}
+
+export function listPlaces(transaction: Queryable): Promise<Place[]> {
+  return transaction.queryRows(
+    sql`
+      SELECT name, postcode, region, region_code, country, lat, lng, population, time_zone
+      FROM (
+        ${SELECT_STAGED_PLACES}
+        UNION ALL
+        SELECT id, ${COLUMNS} FROM places WHERE NOT EXISTS (SELECT FROM staged_places WHERE id = places.id)
+      ) AS place
+      ORDER BY id`,
+    { prepare: false },
+  );
 }
 
 export async function listTimeZones(db: Queryable): Promise<Set<string>> {

@@ -1,6 +1,7 @@
 import sql from 'sql-template-tag';
 import type { Queryable } from '../database';
 import { executeBulk, executeInBatches } from './batches';
+import { createPlaceStage } from './places';
 
 /** Waits for any other import. The settings last until the transaction ends. */
 export async function beginImport(transaction: Queryable): Promise<void> {
@@ -10,6 +11,7 @@ export async function beginImport(transaction: Queryable): Promise<void> {
       set_config('statement_timeout', '0', true),
       set_config('work_mem', '64MB', true)`);
   await transaction.execute(sql`SET CONSTRAINTS course_ranked_once DEFERRED`);
+  await createPlaceStage(transaction);
 }
 
 export async function replaceNotes(
