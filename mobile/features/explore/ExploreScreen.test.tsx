@@ -154,14 +154,25 @@ test('a build without a map lists the courses', async () => {
   expect(await screen.findByText('Public · 18 holes · par 72')).toBeOnTheScreen();
 });
 
-test('an offline launch moves the map to the last region', async () => {
-  await renderExplore({ clubs: [createClub('Mile High', DENVER)] });
-  await advanceTimers();
-  screen.unmount();
-  await renderExplore({
-    handlers: { 'GET /clubs': NETWORK_ERROR, 'GET /clubs/pins': NETWORK_ERROR },
+describe('an offline launch', () => {
+  beforeEach(async () => {
+    const clubs = [createClub('Mile High', DENVER)];
+    await renderExplore({ clubs, handlers: { 'GET /clubs': { clubs, next: 'second-page' } } });
+    await advanceTimers();
+    screen.unmount();
+    await renderExplore({
+      handlers: { 'GET /clubs': NETWORK_ERROR, 'GET /clubs/pins': NETWORK_ERROR },
+    });
   });
-  expect(await screen.findByLabelText('Mile High')).toBeOnTheScreen();
+
+  test('moves the map to the last region', async () => {
+    expect(await screen.findByLabelText('Mile High')).toBeOnTheScreen();
+  });
+
+  test('says that the stored list is incomplete', async () => {
+    await pressControl('button', 'Show list');
+    expect(await screen.findByText('The rest of this list needs a connection.')).toBeOnTheScreen();
+  });
 });
 
 test('Retry loads the pins after a server error', async () => {

@@ -19,7 +19,11 @@ export const exploreApi = api.injectEndpoints({
     }),
     getClubPages: build.infiniteQuery<Cached<ClubListResponse>, ExploreParameters, string | null>({
       ...AREA_QUERY_OPTIONS,
-      infiniteQueryOptions: { initialPageParam: null, getNextPageParam: ({ next }) => next },
+      infiniteQueryOptions: {
+        initialPageParam: null,
+        // A stored page can belong to other parameters, so its cursor is not followed.
+        getNextPageParam: ({ next, isOutdated }) => (isOutdated ? null : next),
+      },
       query: ({ queryArg, pageParam: cursor }) => ({
         url: '/clubs',
         params: { ...queryArg, limit: PAGE_SIZE, cursor: cursor ?? undefined },

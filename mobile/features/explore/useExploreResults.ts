@@ -33,6 +33,7 @@ export function useExploreResults() {
     clubs: pages && removeRepeatedClubs(pages.flatMap((page) => page.clubs)),
     total: pins?.reduce((sum, pin) => sum + pin.count, 0),
     isOutdated: Boolean(pinsQuery.data?.isOutdated ?? pages?.[0]?.isOutdated),
+    isListTruncated: Boolean(pages?.[0]?.isOutdated && pages[0].next),
     refetch: () => Promise.all([pinsQuery.refetch(), pagesQuery.refetch()]),
   };
 }

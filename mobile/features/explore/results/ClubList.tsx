@@ -4,7 +4,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
-import { Column, EmptyState, QueryFallback, Row, Text } from '../../../components';
+import { Column, EmptyState, OutdatedBanner, QueryFallback, Row, Text } from '../../../components';
 import { openClub } from '../../../lib/clubPreview';
 import { useAppDispatch } from '../../../lib/store';
 import { colors, spacing } from '../../../lib/theme';
@@ -34,6 +34,15 @@ function ListHeader({ results: { total, sort } }: { results: ExploreResults }) {
       </Column>
       <SortButton sort={sort} />
     </Row>
+  );
+}
+
+function ListFooter({ results: { pagesQuery, isListTruncated } }: { results: ExploreResults }) {
+  const { t } = useTranslation('explore');
+  if (isListTruncated) return <OutdatedBanner message={t('restUnavailable')} />;
+  if (!pagesQuery.hasNextPage) return null;
+  return (
+    <QueryFallback query={{ ...pagesQuery, refetch: pagesQuery.fetchNextPage }} skeletonCount={1} />
   );
 }
 
@@ -91,11 +100,7 @@ export function ClubList({ results }: { results: ExploreResults }) {
             <QueryFallback query={{ ...pagesQuery, refetch: results.refetch }} skeletonCount={6} />
           )
         }
-        ListFooterComponent={
-          pagesQuery.hasNextPage ? (
-            <QueryFallback query={{ ...pagesQuery, refetch: loadNextPage }} skeletonCount={1} />
-          ) : null
-        }
+        ListFooterComponent={<ListFooter results={results} />}
       />
     </>
   );

@@ -11,6 +11,7 @@ export const explore = {
   courseCountHint: 'Shows these courses as a list',
   distancesFrom: 'Distances from {{place}}',
   outdated: 'Offline – your last results, which may be outdated',
+  restUnavailable: 'The rest of this list needs a connection.',
   open: 'Open',
   openHint: 'Opens the club page',
   preview: 'Course preview',
@@ -38,7 +39,7 @@ export const explore = {
     showCount_zero: 'No courses match',
     showCount_one: 'Show {{count, number}} course',
     showCount_other: 'Show {{count, number}} courses',
-    countsUnavailable: 'Counts can’t be loaded just now. Your filters are kept.',
+    countsUnavailable: 'Marram can’t be reached. Your changes will apply once it’s back.',
   },
   sections: {
     access: 'Access',
