@@ -52,10 +52,7 @@ test("an entry opens its club, and the club's rank opens that list", async ({
   const [, secondList] = await getLists(stack, await signIn(page));
   const [entry] = secondList.entries;
   await page.goto(`/club/${entry.clubId}`);
-  await page
-    .getByRole('button', { name: `No. 1 ${secondList.name}` })
-    .first()
-    .click();
+  await page.getByRole('button', { name: new RegExp(`^No. 1 ${secondList.name}`) }).click();
   await expect(page.getByRole('combobox', { name: 'Ranked By' })).toHaveValue(secondList.id);
 
   await getEntryButton(page, entry).click();

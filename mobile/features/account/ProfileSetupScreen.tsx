@@ -19,7 +19,7 @@ export function ProfileSetupScreen() {
           <TextButton
             color="secondary"
             label={t('profile.switchAccount')}
-            onPress={() => void dispatch(signOut())}
+            onPress={() => dispatch(signOut())}
           />
         </Row>
       </ScreenScrollView>

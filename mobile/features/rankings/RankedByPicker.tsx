@@ -10,6 +10,8 @@ import { colors, fonts, spacing } from '../../lib/theme';
 // The card stays above the map, which needs the rest of a small screen.
 const MAX_FONT_SCALE = 1.5;
 
+const MULTILINE_PROPS = Platform.select({ native: { numberOfLines: 2 } });
+
 interface RankedByPickerProps {
   lists: RankingList[];
   selectedList: RankingList;
@@ -55,7 +57,7 @@ function ListPicker({
     <Picker
       accessibilityLabel={t('rankedBy')}
       prompt={t('rankedBy')}
-      numberOfLines={2}
+      {...MULTILINE_PROPS}
       selectedValue={selectedList.id}
       onValueChange={(listId) => onSelect(listId)}
       itemStyle={styles.wheelItem}

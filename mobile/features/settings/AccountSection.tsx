@@ -12,12 +12,10 @@ function SignOutButton() {
   const dispatch = useAppDispatch();
   const unsyncedCount = useSelector(selectQueuedWrites).length;
   const [isConfirming, setIsConfirming] = useState(false);
-  const [isBusy, setIsBusy] = useState(false);
 
   function confirmSignOut() {
     setIsConfirming(false);
-    setIsBusy(true);
-    void dispatch(signOut());
+    dispatch(signOut());
   }
 
   return (
@@ -25,7 +23,6 @@ function SignOutButton() {
       <Button
         icon="log-out"
         label={t('settings.signOut')}
-        isBusy={isBusy}
         onPress={unsyncedCount > 0 ? () => setIsConfirming(true) : confirmSignOut}
       />
       {isConfirming && (

@@ -16,14 +16,21 @@ export interface EndpointRequest extends ApiRequest {
 /** The result of an endpoint with an offlineCacheKey. `isOutdated` marks the stored copy. */
 export type Cached<Response> = Response & { isOutdated?: true };
 
+// Requests that share a key can finish out of order. The one that started last is stored.
+const storedSequenceByKey = new Map<string, number>();
+let requestCount = 0;
+
 function sendCachedRequest(request: EndpointRequest, key: string, signal: AbortSignal) {
   const thunk: AppThunk<Promise<ApiResult>> = async (dispatch, getState, { crashReporter }) => {
     const userId = selectUserId(getState());
+    const sequence = ++requestCount;
     const result = await dispatch(sendRequest(request, signal));
     if (userId === null || userId !== selectUserId(getState()) || signal.aborted) return result;
 
     const reportError = (error: unknown) => crashReporter.recordError(error);
     if (!result.error) {
+      if (sequence < (storedSequenceByKey.get(key) ?? 0)) return result;
+      storedSequenceByKey.set(key, sequence);
       writeCachedResponse(userId, key, result.data).catch(reportError);
     } else if (isTransientError(result.error)) {
       const response = await readCachedResponse(userId, key).catch(reportError);

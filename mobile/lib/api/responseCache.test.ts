@@ -57,6 +57,20 @@ test("one account cannot read another's stored response", async () => {
   expect((await fetchItem(NETWORK_ERROR, OTHER_USER)).data).toBeUndefined();
 });
 
+test('a late response does not overwrite that of a later request with the same key', async () => {
+  const store = await createSignedInStore();
+  let releaseOlderResponse;
+  const olderResponse = new Promise((resolve) => (releaseOlderResponse = resolve));
+  installFakeApi({
+    'GET /item': jest.fn(() => ({ name: 'Newer' })).mockReturnValueOnce(olderResponse),
+  });
+  store.dispatch(endpoints.getCachedItem.initiate('older'));
+  await store.dispatch(endpoints.getCachedItem.initiate('newer'));
+  releaseOlderResponse({ name: 'Older' });
+  await jest.advanceTimersByTimeAsync(0);
+  expect(await readCachedResponse(TEST_USER.id, 'item')).toEqual({ name: 'Newer' });
+});
+
 test('a response that arrives after sign-out is not stored', async () => {
   const store = await createSignedInStore();
   installFakeApi({

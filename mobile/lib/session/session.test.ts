@@ -36,6 +36,11 @@ async function restoreUser() {
   return selectUser(restartedStore.getState());
 }
 
+async function signOutAndSettle() {
+  store.dispatch(signOut());
+  await jest.advanceTimersByTimeAsync(0);
+}
+
 async function readAllStorage() {
   await jest.advanceTimersByTimeAsync(0);
   return (await AsyncStorage.multiGet(await AsyncStorage.getAllKeys())).join();
@@ -72,7 +77,7 @@ describe('sign-out', () => {
   test('sends the token to the server to be revoked', async () => {
     const token = selectToken(store.getState());
     const requests = installFakeApi({ 'POST /auth/signout': '' });
-    await store.dispatch(signOut());
+    await signOutAndSettle();
     expect(requests).toMatchObject([
       { route: 'POST /auth/signout', config: { headers: { Authorization: `Bearer ${token}` } } },
     ]);
@@ -80,27 +85,27 @@ describe('sign-out', () => {
 
   test('erases the token, the profile and the cache even when offline', async () => {
     await writeCachedResponse(TEST_USER.id, 'passport', {});
-    await store.dispatch(signOut());
+    await signOutAndSettle();
     expect(await readAllStorage()).toBe('');
     expect(await services.tokenStore.read()).toBeNull();
   });
 
   test('persists when the secure store cannot delete the token', async () => {
     services.tokenStore.clear = () => Promise.reject(new Error('Keystore failure'));
-    await store.dispatch(signOut());
+    await signOutAndSettle();
     expect(await restoreUser()).toBeNull();
   });
 
-  test('is not reported as an expiry when a concurrent request gets 401 first', async () => {
-    installFakeApi({ 'POST /auth/signout': () => void store.dispatch(sessionEnded('expired')) });
-    await store.dispatch(signOut());
+  test('is not reported as an expiry when the server has already ended the session', async () => {
+    installFakeApi({ 'POST /auth/signout': createErrorReply(401, 'Sign in.', 'unauthenticated') });
+    await signOutAndSettle();
     expect(selectSessionEndReason(store.getState())).toBe('signedOut');
   });
 
   test('leaves the next user with none of the previous state', async () => {
     store.dispatch(preferencesChanged({ gender: 'women' }));
     await store.dispatch(submitWrite(createRoundWrite('round-1')));
-    await store.dispatch(signOut());
+    await signOutAndSettle();
     await store.dispatch(startSession({ token: 'other-token', user: OTHER_USER }));
     expect(store.getState().preferences).toEqual({});
     expect(store.getState().queue.writes).toEqual([]);

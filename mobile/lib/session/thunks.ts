@@ -8,12 +8,9 @@ import type { AppThunk } from '../store/types';
 import {
   noSessionRestored,
   persistedSessionSchema,
-  selectToken,
   sessionEnded,
   sessionStarted,
 } from './sessionSlice';
-
-const SIGN_OUT_TIMEOUT_MS = 5000;
 
 const credentialsSchema = z.object({ token: z.string(), userId: z.string() });
 
@@ -46,16 +43,11 @@ export function restoreSession(): AppThunk<Promise<void>> {
   };
 }
 
-/** Also signs out when the server is unreachable, because that erases the token's only copy. */
-export function signOut(): AppThunk<Promise<void>> {
-  return async (dispatch, getState) => {
-    const token = selectToken(getState());
-    await dispatch(
-      sendRequest({ method: 'POST', url: '/auth/signout', timeoutMs: SIGN_OUT_TIMEOUT_MS }),
-    );
-    // A 401 on a concurrent request can have ended the session already, as "expired".
-    const hasNewSession = ![token, null].includes(selectToken(getState()));
-    if (!hasNewSession) dispatch(sessionEnded('signedOut'));
+/** Does not wait for the server. If it is unreachable, the token's only copy is still erased. */
+export function signOut(): AppThunk {
+  return (dispatch) => {
+    void dispatch(sendRequest({ method: 'POST', url: '/auth/signout' }));
+    dispatch(sessionEnded('signedOut'));
   };
 }
 
