@@ -61,6 +61,13 @@ test('a course card leads to its layout, and Back returns to the club', async ({
   await expect(page.getByRole('heading', { name: showcaseClub.name })).toBeVisible();
 });
 
+test('a rank opens its list', async ({ page }) => {
+  await page.goto(`/club/${showcaseClub.id}`);
+  await page.getByRole('button', { name: /^No\. \d+ World Top 100/ }).click();
+  await expect(page).toHaveURL(/\/rankings\?listId=/);
+  await expect(page.getByRole('heading', { name: 'Rankings' })).toBeVisible();
+});
+
 test('the header draws from the tapped row before the club has loaded', async ({ page, stack }) => {
   const position = { lat: -50, lng: 166 };
   const neighbor = await insertClub(stack.db, {

@@ -5,7 +5,7 @@
 import libheifBundle from 'libheif-js/wasm-bundle.js';
 
 /** @type {import('libheif-js/libheif-wasm/libheif').MainModule} */
-const libheif = libheifBundle; // eslint-disable-line @typescript-eslint/no-unsafe-assignment
+const libheif = libheifBundle;
 /** @type {{ HEAPU8: Uint8Array, HEAPU32: Uint32Array }} */
 const memory = libheif;
 

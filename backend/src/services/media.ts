@@ -16,7 +16,11 @@ import { deleteMediaFiles, writeMediaFiles } from '../gateways/mediaFiles';
 import type { Settings } from '../settings';
 
 const MAX_UPLOADS_PER_DAY = 200;
-const RETRY_AFTER_SECONDS = 3600;
+const MAX_CONCURRENT_UPLOADS = 20;
+const RETRY_AFTER_SECONDS = 60;
+
+// One entry for each upload in progress, so that no user can fill this server's conversion queue.
+const uploadingUserIds: string[] = [];
 
 function getTimeOneDayAgo(context: AppContext): Date {
   return moment(context.getCurrentTime()).subtract(24, 'hours').toDate();
@@ -31,6 +35,21 @@ export function getMediaUrls({ PUBLIC_URL }: Settings, mediaId: string) {
   };
 }
 
+async function assertWithinUploadLimits(context: AppContext, userId: string): Promise<void> {
+  const activeCount = uploadingUserIds.filter((id) => id === userId).length;
+  if (activeCount > MAX_CONCURRENT_UPLOADS) {
+    throw new RateLimitError(
+      RETRY_AFTER_SECONDS,
+      'Wait for your other photos to finish uploading.',
+    );
+  }
+  const storedCount = await countUploadsSince(context.db, userId, getTimeOneDayAgo(context));
+  if (storedCount + activeCount > MAX_UPLOADS_PER_DAY) {
+    const message = `You can upload ${MAX_UPLOADS_PER_DAY} photos a day. Try again tomorrow.`;
+    throw new RateLimitError(RETRY_AFTER_SECONDS, message);
+  }
+}
+
 /** Stores the upload at `temporaryPath`, and deletes that file whatever the outcome. */
 export async function storeUpload(
   context: AppContext,
@@ -38,17 +57,16 @@ export async function storeUpload(
   temporaryPath: string,
 ): Promise<Media> {
   const { db, settings } = context;
+  uploadingUserIds.push(userId);
   try {
-    if ((await countUploadsSince(db, userId, getTimeOneDayAgo(context))) >= MAX_UPLOADS_PER_DAY) {
-      const message = `You can upload ${MAX_UPLOADS_PER_DAY} photos a day. Try again tomorrow.`;
-      throw new RateLimitError(RETRY_AFTER_SECONDS, message);
-    }
+    await assertWithinUploadLimits(context, userId);
     const image = await convertImage(temporaryPath);
     // The row precedes the files, so that deleteUnusedMedia finds what a failed write leaves.
     const media = await insertMedia(db, userId, image, context.getCurrentTime());
     await writeMediaFiles(settings.MEDIA_DIR, media.id, image.files);
     return { ...media, ...getMediaUrls(settings, media.id) };
   } finally {
+    uploadingUserIds.splice(uploadingUserIds.indexOf(userId), 1);
     await rm(temporaryPath, { force: true });
   }
 }

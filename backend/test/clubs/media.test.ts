@@ -188,12 +188,13 @@ describe('refusals', () => {
     expect((await user.api.post('/media', body, headers)).status).toBe(400);
   });
 
-  test('the 201st upload of a day is refused', async () => {
+  test('the 201st upload of a day is refused, even while the 200th is in progress', async () => {
     const uploader = await server.createUser();
     await server.db.execute(sql`
       INSERT INTO media (user_id, width, height, placeholder)
       SELECT ${uploader.id}, 1, 1, '' FROM generate_series(1, 200)`);
-    expect((await uploadPhoto(uploader)).error.code).toBe('rate_limited');
+    const results = await Promise.all([uploadPhoto(uploader), uploadPhoto(uploader)]);
+    expect(results.flatMap(({ error }) => error?.code ?? [])).toEqual(['rate_limited']);
   });
 });
 

@@ -116,6 +116,21 @@ describe('averages', () => {
     });
   });
 
+  test("Explore's rating filter follows an edit at once", async () => {
+    const isListed = async () => {
+      const { body } = await reader.api.get('/clubs', {
+        near: '36.6,-121.9',
+        minRating: 4.5,
+        limit: 100,
+      });
+      return body.clubs.some(({ id }) => id === club.id);
+    };
+    const { id } = await createReview({ stars: 5 });
+    expect(await isListed()).toBe(true);
+    await author.api.patch(`/reviews/${id}`, { stars: 3 });
+    expect(await isListed()).toBe(false);
+  });
+
   test("deleting an account removes the user's stars", async () => {
     await postReview();
     await author.api.delete('/me');

@@ -4,6 +4,7 @@ import { Column, describeRating, Icon, ListRow, RatingLabel, Row, Text } from '.
 import { openClub } from '../../lib/clubPreview';
 import { formatDistance, joinFacts } from '../../lib/format';
 import { usePreferences } from '../../lib/preferences';
+import { useIsLargeText } from '../../lib/useIsLargeText';
 
 /** A row that opens `club`, with its distance from `origin`. */
 export function ClubRow({ club, origin }: { club: ClubHeading; origin: Coordinates | null }) {
@@ -14,26 +15,29 @@ export function ClubRow({ club, origin }: { club: ClubHeading; origin: Coordinat
     formatLocality(club),
   ]);
   const distance = origin && formatDistance(getDistanceKm(origin, club), distanceUnit);
+  const isLargeText = useIsLargeText();
   const isRated = club.rating.count > 0;
 
   return (
     <ListRow
       title={club.name}
-      subtitle={facts}
+      subtitle={isLargeText ? joinFacts([facts, distance]) : facts}
       label={joinFacts([club.name, facts, distance, isRated && describeRating(club.rating)])}
       onPress={() => openClub(club)}
       trailing={
-        <Row gap="xs">
-          <Column align="flex-end">
-            {distance !== null && (
-              <Text variant="caption" color="accent">
-                {distance}
-              </Text>
-            )}
-            {isRated && <RatingLabel rating={club.rating} />}
-          </Column>
-          <Icon name="chevron-forward" color="secondary" />
-        </Row>
+        isLargeText ? undefined : (
+          <Row gap="xs">
+            <Column align="flex-end">
+              {distance !== null && (
+                <Text variant="caption" color="accent">
+                  {distance}
+                </Text>
+              )}
+              {isRated && <RatingLabel rating={club.rating} />}
+            </Column>
+            <Icon name="chevron-forward" color="secondary" />
+          </Row>
+        )
       }
     />
   );

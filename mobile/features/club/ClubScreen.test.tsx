@@ -38,11 +38,11 @@ const CLUB = {
 
 const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
 
-function renderClub(fields = {}, { handlers = {}, services = {} } = {}) {
-  return renderApp(`/club/${CLUB.id}`, {
+async function renderClub(fields = {}, handlers = {}) {
+  await renderApp(`/club/${CLUB.id}`, {
     handlers: { [`GET /clubs/${CLUB.id}`]: { ...CLUB, ...fields }, ...handlers },
-    services,
   });
+  await screen.findByRole('heading', { name: CLUB.name });
 }
 
 function pressButton(name) {
@@ -100,7 +100,7 @@ test('a refused save is undone', async () => {
   const handlers = {
     [`PUT /me/saved-clubs/${CLUB.id}`]: createErrorReply(409, 'The list is full.'),
   };
-  await renderClub({}, { handlers });
+  await renderClub({}, handlers);
   pressButton('Save to want to play');
   await screen.findByText('The list is full.');
   expect(screen.getByLabelText('Save to want to play')).toBeOnTheScreen();

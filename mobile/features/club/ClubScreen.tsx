@@ -4,7 +4,9 @@ import { useState } from 'react';
 import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column, OutdatedBanner, QueryFallback } from '../../components';
+import { api } from '../../lib/api';
 import { parseClubPreview } from '../../lib/clubPreview';
+import { useAppDispatch } from '../../lib/store';
 import { colors, spacing } from '../../lib/theme';
 import { ReviewsSection } from '../reviews';
 import { ClubTeeTimes, NoticeList } from '../teeTimes';
@@ -24,6 +26,7 @@ import { SourceFooter } from './sections/SourceFooter';
 export function ClubScreen() {
   const { id, preview } = useLocalSearchParams<{ id: string; preview?: string }>();
   const insets = useSafeAreaInsets();
+  const dispatch = useAppDispatch();
   const coverSize = useCoverSize();
   const query = useClubQuery(id);
   const [isPastCover, setIsPastCover] = useState(false);
@@ -34,6 +37,8 @@ export function ClubScreen() {
 
   function refreshClub() {
     setIsRefreshing(true);
+    // Also reloads the reviews and the nearby clubs.
+    dispatch(api.util.invalidateTags(['Reviews']));
     void query.refetch().then(() => setIsRefreshing(false));
   }
 
@@ -45,6 +50,8 @@ export function ClubScreen() {
           setIsPastCover(nativeEvent.contentOffset.y > coverScrollDistance)
         }
         scrollEventThrottle={32}
+        // Otherwise this view takes the first tap on a sheet's button while the keyboard is open.
+        keyboardShouldPersistTaps="handled"
         refreshControl={
           <RefreshControl
             refreshing={isRefreshing}

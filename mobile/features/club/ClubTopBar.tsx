@@ -28,7 +28,7 @@ export function ClubTopBar({ club, title }: { club?: ClubDetail; title?: string 
       <BackButton variant="overlay" />
       <Column fill style={styles.title}>
         {isSolid && (
-          <Text variant="figure" numberOfLines={1} aria-hidden>
+          <Text variant="figure" numberOfLines={1} maxFontSizeMultiplier={1.2} aria-hidden>
             {title}
           </Text>
         )}

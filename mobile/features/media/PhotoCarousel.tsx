@@ -1,12 +1,11 @@
 import type { Size } from '@marram/core';
 import { Image } from 'expo-image';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Text } from '../../components';
 import { colors, radius, spacing } from '../../lib/theme';
 import { Pager } from './Pager';
-import { PhotoViewer } from './PhotoViewer';
 import type { Gallery, GalleryPhoto } from './useGallery';
 
 const FADE_DURATION_MS = 200;
@@ -17,13 +16,13 @@ interface PhotoCarouselProps {
   size: Size;
   /** Follows the photos. */
   lastSlide?: ReactNode;
+  onPhotoPress: (index: number) => void;
 }
 
 /** Fills its parent, which shows through wherever a photo has not loaded. */
-export function PhotoCarousel({ gallery, size, lastSlide }: PhotoCarouselProps) {
+export function PhotoCarousel({ gallery, size, lastSlide, onPhotoPress }: PhotoCarouselProps) {
   const { t } = useTranslation('club');
   const { photos, photoCount } = gallery;
-  const [isViewerOpen, setIsViewerOpen] = useState(false);
   const slides: (GalleryPhoto | typeof LAST_SLIDE)[] =
     lastSlide && photos.length >= photoCount ? [...photos, LAST_SLIDE] : photos;
   const slideCount = photoCount + (lastSlide ? 1 : 0);
@@ -36,10 +35,7 @@ export function PhotoCarousel({ gallery, size, lastSlide }: PhotoCarouselProps) 
         role="button"
         aria-label={t('photos.open', { position: photoIndex + 1, total: photoCount })}
         accessibilityHint={t('photos.openHint')}
-        onPress={() => {
-          gallery.setIndex(photoIndex);
-          setIsViewerOpen(true);
-        }}
+        onPress={() => onPhotoPress(photoIndex)}
         style={styles.fill}
       >
         <Image
@@ -73,7 +69,6 @@ export function PhotoCarousel({ gallery, size, lastSlide }: PhotoCarouselProps) 
           </Text>
         </View>
       )}
-      {isViewerOpen && <PhotoViewer gallery={gallery} onClose={() => setIsViewerOpen(false)} />}
     </View>
   );
 }

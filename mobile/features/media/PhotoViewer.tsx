@@ -1,3 +1,4 @@
+import type { ClubDetail } from '@marram/core';
 import moment from 'moment';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,15 +10,22 @@ import { joinFacts } from '../../lib/format';
 import { colors, spacing } from '../../lib/theme';
 import { Pager } from './Pager';
 import { PhotoAction } from './PhotoAction';
-import type { Gallery } from './useGallery';
+import { useGallery } from './useGallery';
 import { ZoomablePhoto } from './ZoomablePhoto';
 
-/** The gallery at full screen, open while it is mounted. */
-export function PhotoViewer({ gallery, onClose }: { gallery: Gallery; onClose: () => void }) {
+interface PhotoViewerProps {
+  club: ClubDetail;
+  initialIndex: number;
+  onClose: () => void;
+}
+
+/** The club's photos at full screen, open while it is mounted. */
+export function PhotoViewer({ club, initialIndex, onClose }: PhotoViewerProps) {
   const { t } = useTranslation(['club', 'common']);
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const [isZoomed, setIsZoomed] = useState(false);
+  const gallery = useGallery(club, initialIndex);
   const { photos, photoCount: total } = gallery;
   const index = Math.min(gallery.index, photos.length - 1);
   const photo = photos[index];

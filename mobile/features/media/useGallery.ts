@@ -26,8 +26,8 @@ function toGalleryPhoto(upload: GolferPhoto): GalleryPhoto {
 }
 
 /** Starts with the photos that came with `club`, and loads more as the index nears their end. */
-export function useGallery(club: ClubDetail): Gallery {
-  const [index, setIndex] = useState(0);
+export function useGallery(club: ClubDetail, initialIndex = 0): Gallery {
+  const [index, setIndex] = useState(initialIndex);
   const photoCount = club.photoUrls.length + club.golferPhotoCount;
   const requiredCount = Math.min(photoCount, index + PRELOAD_DISTANCE);
   const includedCount = club.photoUrls.length + club.golferPhotos.length;

@@ -80,6 +80,7 @@ export function ReviewList({ club, initialStars }: { club: ClubDetail; initialSt
         ListFooterComponent={renderFooter()}
         // After a change of sort order, the list would otherwise scroll to follow its first row.
         maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
         onEndReached={loadNextPage}
         onEndReachedThreshold={1}
         contentContainerStyle={styles.list}

@@ -1,13 +1,14 @@
 import type { ClubDetail, Size } from '@marram/core';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { LinearGradient } from 'expo-linear-gradient';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsOnline } from '../../../lib/connectivity';
 import { colors, spacing } from '../../../lib/theme';
 import { SiteSatelliteView, useCourseShapesQuery, useHasSatelliteImagery } from '../../flyover';
-import { AddPhotoButton, PhotoCarousel, useGallery } from '../../media';
+import { AddPhotoButton, PhotoCarousel, PhotoViewer, useGallery } from '../../media';
 import { CoursePlan } from './CoursePlan';
 import { Ornament } from './Ornament';
 
@@ -39,6 +40,7 @@ export function ClubCover({ size, name, club }: { size: Size; name: string; club
 function CoverPictures({ club, size }: { club: ClubDetail; size: Size }) {
   const { t } = useTranslation('club');
   const gallery = useGallery(club);
+  const [viewedIndex, setViewedIndex] = useState<number | null>(null);
   const hasImagery = useHasSatelliteImagery();
   const isOnline = useIsOnline();
   const mappedCourse = club.courses.find((course) => course.hasGeometry);
@@ -62,7 +64,15 @@ function CoverPictures({ club, size }: { club: ClubDetail; size: Size }) {
           size={size}
         />
       )}
-      <PhotoCarousel gallery={gallery} size={size} lastSlide={satelliteView} />
+      <PhotoCarousel
+        gallery={gallery}
+        size={size}
+        lastSlide={satelliteView}
+        onPhotoPress={setViewedIndex}
+      />
+      {viewedIndex !== null && (
+        <PhotoViewer club={club} initialIndex={viewedIndex} onClose={() => setViewedIndex(null)} />
+      )}
       <View style={styles.addPhoto}>
         <AddPhotoButton clubId={club.id} onAdded={() => gallery.setIndex(club.photoUrls.length)} />
       </View>

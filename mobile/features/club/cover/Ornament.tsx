@@ -1,7 +1,7 @@
 import type { Size } from '@marram/core';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
-import { Text } from '../../../components';
+import { Icon, Text } from '../../../components';
 import { colors } from '../../../lib/theme';
 import { ArgyleGround } from './ArgyleGround';
 import { getMonogram } from './monogram';
@@ -43,7 +43,7 @@ export function Ornament({ name, size, topInset }: { name: string; size: Size; t
         </G>
       </Svg>
       <Text variant="display" color="accent" allowFontScaling={false} style={MONOGRAM_TEXT_STYLE}>
-        {getMonogram(name)}
+        {getMonogram(name) || <Icon name="golf" size={32} color="accent" />}
       </Text>
     </View>
   );

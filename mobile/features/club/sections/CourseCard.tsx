@@ -23,10 +23,14 @@ import { usePreferences } from '../../../lib/preferences';
 import { spacing } from '../../../lib/theme';
 import { useIsLargeText } from '../../../lib/useIsLargeText';
 
+const NON_BREAKING_DASH = '–\u2060';
+const NON_BREAKING_SPACE = '\u00a0';
+
 /** "5,120–6,742 yd", or one length when the tees agree. */
 function formatLengthRange({ min, max }: { min: number; max: number }, unit: LengthUnit): string {
-  const longest = formatLength(max, unit);
-  return min === max ? longest : `${formatInteger(convertLength(min, 'yd', unit))}–${longest}`;
+  const longest = formatLength(max, unit).replace(' ', NON_BREAKING_SPACE);
+  const shortest = formatInteger(convertLength(min, 'yd', unit));
+  return min === max ? longest : `${shortest}${NON_BREAKING_DASH}${longest}`;
 }
 
 export function CourseCard({ course, rank }: { course: ClubCourse; rank?: CourseRank }) {
