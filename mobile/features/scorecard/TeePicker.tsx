@@ -18,7 +18,9 @@ interface TeePickerProps {
 /** Chips in the tees' colours. A star marks the tee nearest the length that the golfer likes. */
 export function TeePicker({ tees, lastChipLabel, selectedId, onSelect }: TeePickerProps) {
   const { t } = useTranslation('scorecard');
-  const nearestTee = useNearestTee(tees.length > 1 ? tees : []);
+  const hasSeveralTees = tees.length > 1;
+  const nearestTee = useNearestTee(hasSeveralTees ? tees : []);
+  const chipStyle = hasSeveralTees && styles.rowFillingChip;
   return (
     <ChipGroup role="radiogroup" label={t('tees')}>
       {tees.map((tee) => (
@@ -28,7 +30,7 @@ export function TeePicker({ tees, lastChipLabel, selectedId, onSelect }: TeePick
           label={formatTeeName(tee)}
           leading={<TeeSwatch teeName={tee.name} />}
           isSelected={tee.id === selectedId}
-          style={styles.chip}
+          style={chipStyle}
           onPress={() => onSelect(tee)}
           {...(tee === nearestTee && { icon: 'star', hint: t('summary.nearest') })}
         />
@@ -38,7 +40,7 @@ export function TeePicker({ tees, lastChipLabel, selectedId, onSelect }: TeePick
           role="radio"
           label={lastChipLabel}
           isSelected={selectedId === null}
-          style={styles.chip}
+          style={chipStyle}
           onPress={() => onSelect(null)}
         />
       )}
@@ -47,5 +49,5 @@ export function TeePicker({ tees, lastChipLabel, selectedId, onSelect }: TeePick
 }
 
 const styles = StyleSheet.create({
-  chip: { flexGrow: 1, gap: 4, paddingHorizontal: spacing.xs },
+  rowFillingChip: { flexGrow: 1, gap: 4, paddingHorizontal: spacing.xs },
 });

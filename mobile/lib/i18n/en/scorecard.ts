@@ -78,7 +78,7 @@ export const scorecard = {
     fix: 'Fix these tees',
   },
   source: {
-    editor: 'From the club’s card · checked {{date}}',
+    editor: 'From the club’s card · updated {{date}}',
     golfer: 'From a golfer’s copy of the card · {{date}}',
     own: 'From your copy of the card',
   },
