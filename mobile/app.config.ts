@@ -124,7 +124,7 @@ export default function createConfig(): ExpoConfig {
       ['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_ANDROID_KEY }],
       ...(firebaseFiles ? FIREBASE_PLUGINS : []),
     ],
-    experiments: { reactCompiler: true },
+    experiments: { reactCompiler: true, typedRoutes: true },
     extra: { buildSettings },
   };
 }

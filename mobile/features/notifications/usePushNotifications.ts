@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { type Href, router } from 'expo-router';
 import { useEffect } from 'react';
 import { type PushNotification, useServices } from '../../lib/services';
 import { useUser } from '../../lib/session';
@@ -6,7 +6,7 @@ import { useUser } from '../../lib/session';
 export function openNotificationTarget({ targetRef }: PushNotification): void {
   // A tab is already at the bottom of the stack. Navigating to it would stack a second tab bar.
   if (targetRef === '/circle' && router.canDismiss()) router.dismissTo(targetRef);
-  else router.navigate(targetRef);
+  else router.navigate(targetRef as Href);
 }
 
 /** Registers the signed-in user with the push gateway, if there is one, and follows taps. */
