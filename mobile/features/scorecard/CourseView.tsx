@@ -89,7 +89,10 @@ export function CourseView({ scorecard, layout, selection, onChangeSelection }: 
 
   return (
     <View style={styles.screen}>
-      <ScrollView contentContainerStyle={{ paddingBottom: insets.bottom }}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingBottom: insets.bottom }}
+      >
         <HoleFlyover
           courseId={course.id}
           courseName={findCourseCard(scorecard, hole?.courseId ?? null)?.course.name ?? course.name}

@@ -58,9 +58,9 @@ function TeeFields({ resolved, onChange }: Omit<SetupFieldsProps, 'setup'>) {
 /** The holes and tees of a round. */
 export function SetupFields({ setup, resolved, onChange }: SetupFieldsProps) {
   const { t } = useTranslation('passport');
-  const { isLoading, scorecard, cardHoleCount, isLocked } = resolved;
+  const { isLoading, course, scorecard, cardHoleCount, isLocked } = resolved;
   if (isLoading) return <SkeletonCards count={1} />;
-  if (isLocked) return null;
+  if (!course || isLocked) return null;
 
   return (
     <>
