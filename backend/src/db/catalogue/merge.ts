@@ -72,9 +72,9 @@ function createStatements(name: TableName) {
       DELETE FROM imported.${table} AS previous WHERE NOT EXISTS (
         SELECT FROM ${incoming} AS incoming
         WHERE ${hasSameKey('previous', 'incoming')} AND ${isEqual('previous', 'incoming')})`,
+    // EXCEPT reads the table once. NOT EXISTS can be planned to rescan it for each inserted row.
     rememberIncoming: sql`
-      INSERT INTO imported.${table} SELECT * FROM ${incoming} AS incoming
-      WHERE NOT EXISTS (SELECT FROM imported.${table} AS previous WHERE ${hasSameKey('previous', 'incoming')})`,
+      INSERT INTO imported.${table} TABLE ${incoming} EXCEPT TABLE imported.${table}`,
   };
 }
 

@@ -28,6 +28,7 @@ export function pinEditedRows(db: Queryable): Promise<void> {
     db,
     sql`
       SELECT id FROM ${selectEditedRows('courses')}
+      UNION SELECT id FROM courses WHERE club_id IN (SELECT id FROM ${selectEditedRows('clubs')})
       UNION SELECT course_id FROM ${selectEditedRows('holes')}
       UNION SELECT course_id FROM ${selectEditedRows('tee_sets')}
       UNION SELECT course_id FROM ${selectEditedRows('course_shapes')}

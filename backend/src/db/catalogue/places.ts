@@ -82,8 +82,7 @@ export function publishPlaces(transaction: Queryable): Promise<number> {
     transaction,
     sql`
       INSERT INTO places (id, ${COLUMNS})
-      SELECT * FROM (${SELECT_STAGED_PLACES}) AS staged
-      WHERE (id, ${COLUMNS}) IS DISTINCT FROM (SELECT (id, ${COLUMNS}) FROM places WHERE id = staged.id)
+      ${SELECT_STAGED_PLACES} EXCEPT SELECT id, ${COLUMNS} FROM places ORDER BY country, id
       ON CONFLICT (id) DO UPDATE SET (${COLUMNS}) = (SELECT ${COLUMNS} FROM (SELECT excluded.*) AS place)`,
   );
 }
