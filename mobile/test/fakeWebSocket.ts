@@ -1,6 +1,10 @@
 /** Replaces the global WebSocket. A test plays the server through the simulate methods. */
 export class FakeWebSocket {
+  static CONNECTING = 0;
+  static OPEN = 1;
+  static CLOSING = 2;
   static instances = [];
+  readyState = FakeWebSocket.CONNECTING;
   sentFrames = [];
   isClosed = false;
 
@@ -22,6 +26,7 @@ export class FakeWebSocket {
   }
 
   simulateOpen() {
+    this.readyState = FakeWebSocket.OPEN;
     this.onopen?.();
   }
 

@@ -1,9 +1,13 @@
 import { getCalendars } from 'expo-localization';
 import { formatPrice, formatTime, formatWindow, getForeignZoneName } from './format';
 
-jest.mock('expo-localization', () => ({ getCalendars: jest.fn() }));
+jest.mock('expo-localization', () => ({ getCalendars: jest.fn().mockReturnValue([{}]) }));
 
-beforeEach(() => getCalendars.mockReturnValue([{ uses24hourClock: false }]));
+const [deviceCalendar] = getCalendars();
+
+beforeEach(() => {
+  deviceCalendar.uses24hourClock = false;
+});
 
 test.each([
   [6800, 'USD', '$68'],
@@ -24,7 +28,7 @@ test.each([
 });
 
 test("times follow the device's 24-hour clock", () => {
-  getCalendars.mockReturnValue([{ uses24hourClock: true }]);
+  deviceCalendar.uses24hourClock = true;
   expect([formatTime('14:10'), formatWindow(7, 11)]).toEqual(['14:10', '07:00–11:00']);
 });
 

@@ -27,13 +27,12 @@ export function formatPrice(priceCents: number, currency: string): string {
   return format.format(amount);
 }
 
-function uses24HourClock(): boolean {
-  return getCalendars()[0].uses24hourClock === true;
-}
+// Read once, because getCalendars is a synchronous native call.
+const [deviceCalendar] = getCalendars();
 
 /** "2:10" and "pm" for "14:10", or "14:10" and "" on a device with a 24-hour clock. */
 export function getTimeParts(time: string): { digits: string; meridiem: string } {
-  if (uses24HourClock()) return { digits: time, meridiem: '' };
+  if (deviceCalendar.uses24hourClock) return { digits: time, meridiem: '' };
   const clockTime = moment.utc(time, 'HH:mm');
   return { digits: clockTime.format('h:mm'), meridiem: clockTime.format('a') };
 }

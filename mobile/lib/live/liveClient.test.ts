@@ -77,6 +77,12 @@ describe('connection', () => {
     expect(client.connection.state).toBe('backoff');
   });
 
+  test('nothing is sent on a socket that is closing', () => {
+    getSocket().readyState = FakeWebSocket.CLOSING;
+    subscribe('a');
+    expect(getSocket().sentFrames).toEqual([]);
+  });
+
   test('an ended session is reported and not retried', () => {
     getSocket().simulateClose(SESSION_ENDED_CLOSE_CODE);
     jest.advanceTimersByTime(60_000);

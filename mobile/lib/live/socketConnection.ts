@@ -56,7 +56,8 @@ export class SocketConnection {
 
   /** Ignored unless the connection is open. */
   sendFrame(frame: ClientFrame): void {
-    if (this.state === 'open') this.socket?.send(JSON.stringify(frame));
+    // `state` stays "open" while a close handshake is under way.
+    if (this.socket?.readyState === WebSocket.OPEN) this.socket.send(JSON.stringify(frame));
   }
 
   private connect(): void {
