@@ -25,6 +25,7 @@ function createStatements(name: TableName) {
   }: TableDefinition = TABLES[name];
   const table = raw(name);
   const incoming = raw(`incoming_${name}`);
+  const keys = raw(keyColumns.join(', '));
   const valueColumns = columnGroups.flat();
   const columns = raw([...keyColumns, ...valueColumns].join(', '));
   const hasSameKey = (a: string, b: string) =>
@@ -44,11 +45,12 @@ function createStatements(name: TableName) {
     createIncoming: sql`CREATE TEMPORARY TABLE ${incoming} (LIKE imported.${table}) ON COMMIT DROP`,
     fillIncoming: (json: string) =>
       sql`INSERT INTO ${incoming} SELECT * FROM json_populate_recordset(NULL::${incoming}, ${json})`,
-    analyze: sql`ANALYZE ${incoming} (${raw(keyColumns.join(', '))})`,
+    // The planner expects few rows to pass isEqual and picks nested loops, which need the index.
+    indexIncoming: sql`ALTER TABLE ${incoming} ADD PRIMARY KEY (${keys}); ANALYZE ${incoming} (${keys})`,
     // A row that an editor inserted counts as changed from a blank one, so its gaps get filled.
     adopt: sql`
-      INSERT INTO imported.${table} (${raw(keyColumns.join(', '))})
-      SELECT ${raw(keyColumns.join(', '))} FROM ${incoming} AS incoming
+      INSERT INTO imported.${table} (${keys})
+      SELECT ${keys} FROM ${incoming} AS incoming
       WHERE EXISTS (SELECT FROM ${table} AS live WHERE ${hasSameKey('live', 'incoming')} AND ${liveCondition})
         AND NOT EXISTS (SELECT FROM imported.${table} AS previous WHERE ${hasSameKey('previous', 'incoming')})`,
     insert: sql`
@@ -92,7 +94,7 @@ export async function mergeCatalogueRows(
     const { prepareStatements = [] }: TableDefinition = TABLES[name];
     await execute(statements.createIncoming);
     await executeInBatches(transaction, rows[name], statements.fillIncoming);
-    for (const statement of [statements.analyze, ...prepareStatements, statements.adopt])
+    for (const statement of [statements.indexIncoming, ...prepareStatements, statements.adopt])
       await execute(statement);
     const added = await execute(statements.insert);
     const updated = await execute(statements.update);
