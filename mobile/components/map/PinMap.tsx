@@ -5,18 +5,17 @@ import {
   type EdgeInsets,
   fitCamera,
   getVisibleBounds,
-  type MapCamera,
 } from '@marram/core';
-import { type Ref, useImperativeHandle, useRef, useState } from 'react';
+import { type Ref, useImperativeHandle } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
-import { type MapViewHandle, type MapViewport, useServices } from '../../lib/services';
+import { useServices } from '../../lib/services';
 import { colors, spacing } from '../../lib/theme';
 import { MapUnavailableNotice } from './availability';
 import { createClusterMarker, createPinMarker, createUserMarker } from './markers';
 import type { MapPin, PinCluster } from './types';
+import { useMapCamera } from './useMapCamera';
 import { usePinLayout } from './usePinLayout';
 
-const MOVE_DURATION_MS = 350;
 const MAX_FIT_ZOOM = 14;
 const MIN_CLUSTER_ZOOM_STEP = 2;
 /** Keeps a pin on the edge of fitted bounds wholly in view. */
@@ -51,8 +50,6 @@ interface PinMapProps<Pin extends MapPin> {
   onBoundsChange?: (bounds: Bounds) => void;
 }
 
-type CameraMove = (viewport: MapViewport) => MapCamera;
-
 function addPinMargin({ top = 0, right = 0, bottom = 0, left = 0 }: Partial<EdgeInsets> = {}) {
   return {
     top: top + PIN_MARGIN,
@@ -79,28 +76,11 @@ export function PinMap<Pin extends MapPin>({
   onBoundsChange,
 }: PinMapProps<Pin>) {
   const { MapView } = useServices();
-  const mapRef = useRef<MapViewHandle>(null);
-  const pendingMoveRef = useRef<CameraMove>(null);
-  // A caller can hold the handle of an earlier render, whose `viewport` is out of date.
-  const viewportRef = useRef<MapViewport>(null);
-  const [viewport, setViewport] = useState<MapViewport | null>(null);
+  const { mapRef, viewport, moveCamera, handleViewportChange } = useMapCamera(({ camera, size }) =>
+    onBoundsChange?.(getVisibleBounds(camera, size)),
+  );
   const { clusters, placedPins } = usePinLayout(pins, viewport, isClustered, selectedPinId);
   const insets = addPinMargin(padding);
-
-  function moveCamera(move: CameraMove): void {
-    const latestViewport = viewportRef.current;
-    if (latestViewport) mapRef.current?.moveCamera(move(latestViewport), MOVE_DURATION_MS);
-    else pendingMoveRef.current = move;
-  }
-
-  function handleViewportChange(nextViewport: MapViewport): void {
-    const pendingMove = pendingMoveRef.current;
-    pendingMoveRef.current = null;
-    viewportRef.current = nextViewport;
-    setViewport(nextViewport);
-    onBoundsChange?.(getVisibleBounds(nextViewport.camera, nextViewport.size));
-    if (pendingMove) mapRef.current?.moveCamera(pendingMove(nextViewport), 0);
-  }
 
   function expandCluster(cluster: PinCluster): void {
     moveCamera(({ camera }) => {
