@@ -77,7 +77,7 @@ const styles = StyleSheet.create({
   // The bottom margin leaves the map provider's attribution visible.
   controls: {
     marginHorizontal: spacing.sm,
-    marginBottom: spacing.gutter,
+    marginBottom: spacing.xxl,
     pointerEvents: 'box-none',
   },
 });
