@@ -55,7 +55,11 @@ export function Conversation({ conversation }: { conversation: ConversationDetai
           members={conversation.members}
         />
       ) : (
-        <ScrollView contentContainerStyle={styles.placeholder}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="interactive"
+          contentContainerStyle={styles.placeholder}
+        >
           {latestPageQuery.data ? <NoMessages /> : <QueryFallback query={latestPageQuery} />}
         </ScrollView>
       )}

@@ -48,7 +48,9 @@ export function ConversationScreen() {
   // Starts loading the messages without waiting for the conversation.
   useGetLatestMessagesQuery(id);
   // Until the block list has loaded, a blocked golfer's messages would show.
-  const { isLoading: isLoadingBlocks } = useGetBlocksQuery();
+  // Its isLoading flag would turn true again on each retry after a failure.
+  const blocksQuery = useGetBlocksQuery();
+  const isLoadingBlocks = !blocksQuery.data && !blocksQuery.error;
   const unsentMessages = useUnsentMessages(id);
   const conversation = query.currentData;
 

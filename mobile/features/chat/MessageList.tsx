@@ -71,6 +71,8 @@ export function MessageList({ timeline, unsentMessages, members }: MessageListPr
         keyExtractor={({ id }) => id}
         renderItem={({ item, index }) => renderMessage(item, items[index + 1])}
         initialNumToRender={15}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
         maintainVisibleContentPosition={{
           minIndexForVisible: 0,
           autoscrollToTopThreshold: FOLLOW_DISTANCE,
