@@ -1,8 +1,7 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import moment from 'moment';
 import { Platform, StyleSheet } from 'react-native';
-import { Button } from '../components/Button';
-import { LabeledControl } from '../components/LabeledControl';
+import { Button, LabeledControl } from '../components';
 import type { DatePickerProps } from '../lib/services';
 import { colors } from '../lib/theme';
 

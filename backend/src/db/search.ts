@@ -92,10 +92,11 @@ const RANKED_PLACES = sql`
     log((population + 1)::float8)
       + (lexemes @@ input.all_in_name)::integer
       + 1.5 * (lexemes @@ input.whole_words IS TRUE)::integer::float8
-      + 1.5 * (fold_search_text(name) ^@ ANY (input.first_words))::integer::float8
-      - 0.05 * length(name)::float8
+      + 1.5 * (folded_name ^@ ANY (input.first_words))::integer::float8
+      - 0.6 * length(ts_delete(to_lexemes(folded_name), input.ignored_name_words))::float8
       + coalesce(2 / (1 + (to_earth_point(lat, lng) <-> input.origin) / 150), 0) AS score
-  FROM (${selectCandidates(sql`places`, sql`input.place_match`, PLACES_PER_PASS)}) AS candidate
+  FROM (${selectCandidates(sql`places`, sql`input.place_match`, PLACES_PER_PASS)}) AS candidate,
+    fold_search_text(name) AS folded_name
   ORDER BY score DESC, id
   LIMIT ${PLACE_LIMIT}`;
 

@@ -48,6 +48,7 @@ await insertRows(
   [
     { id: '1', name: 'Portmere', regionCode: 'OR', population: 600_000, lat: 45, lng: -122 },
     { id: '2', name: 'Portmere', regionCode: 'ME', population: 60_000, lat: 43, lng: -70 },
+    { id: '6', name: 'Portmere Park', regionCode: 'CA', population: 2000, lat: 34, lng: -118 },
     { id: '3', name: 'Portmere', regionCode: 'TX', population: 900, lat: 28, lng: -97 },
     {
       id: '4',
@@ -139,11 +140,12 @@ describe('ranking among 300 namesakes', async () => {
 });
 
 describe('places', () => {
-  test('a larger town comes before its namesakes', async () => {
+  test('exact names come first, larger towns before their namesakes', async () => {
     expect((await searchPlaces('portmere')).map((place) => place.regionCode)).toEqual([
       'OR',
       'ME',
       'TX',
+      'CA',
     ]);
   });
 

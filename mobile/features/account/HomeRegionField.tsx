@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { CardButton, Icon, Text } from '../../components';
-import { LabeledControl } from '../../components/LabeledControl';
+import { CardButton, Icon, LabeledControl, Text } from '../../components';
 import { colors, radius, spacing } from '../../lib/theme';
 import { type NamedPlace, PlacePickerSheet } from '../search';
 import { DeviceLocationButton } from './DeviceLocationButton';

@@ -11,8 +11,7 @@ import { useController, useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { z } from 'zod';
-import { Column, FormTextField, RadioChips, Row } from '../../components';
-import { FormSheet } from '../../components/FormSheet';
+import { Column, FormSheet, FormTextField, RadioChips, Row } from '../../components';
 import { useIsLargeText } from '../../lib/useIsLargeText';
 import { DeleteClubButton } from './DeleteClubButton';
 

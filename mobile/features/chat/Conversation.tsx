@@ -4,8 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Banner, Button, EmptyState, OutdatedBanner, QueryFallback } from '../../components';
-import { ScreenFooter } from '../../components/ScreenFooter';
+import {
+  Banner,
+  Button,
+  EmptyState,
+  OutdatedBanner,
+  QueryFallback,
+  ScreenFooter,
+} from '../../components';
 import { useIsOnline } from '../../lib/connectivity';
 import { colors, spacing } from '../../lib/theme';
 import { Composer } from './Composer';

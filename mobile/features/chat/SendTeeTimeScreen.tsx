@@ -10,11 +10,11 @@ import {
   EmptyState,
   QueryFallback,
   Screen,
+  ScreenFooter,
   ScreenScrollView,
   Section,
   TextField,
 } from '../../components';
-import { ScreenFooter } from '../../components/ScreenFooter';
 import { useAppDispatch } from '../../lib/store';
 import {
   ConversationAvatar,

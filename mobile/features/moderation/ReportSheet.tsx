@@ -7,8 +7,7 @@ import {
 } from '@marram/core';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormTextField, RadioChips, Section, Text } from '../../components';
-import { FormSheet } from '../../components/FormSheet';
+import { FormSheet, FormTextField, RadioChips, Section, Text } from '../../components';
 import { showErrorToast, showSuccessToast } from '../../lib/toast';
 
 interface ReportSheetProps {

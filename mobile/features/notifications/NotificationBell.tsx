@@ -1,8 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { IconButton } from '../../components';
-import { CountBadge } from '../../components/CountBadge';
+import { CountBadge, IconButton } from '../../components';
 import { useUnreadNotificationCount } from './api';
 import { appendUnreadCount } from './descriptions';
 

@@ -1,8 +1,7 @@
 import type { PublicProfile, ReviewContent } from '@marram/core';
 import moment from 'moment';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { Avatar, Card, Column, Icon, type IconName, Row, Text } from '../../components';
-import { FoldedText } from '../../components/FoldedText';
+import { Avatar, Card, Column, FoldedText, Icon, type IconName, Row, Text } from '../../components';
 import { joinFacts } from '../../lib/format';
 import type { ColorName } from '../../lib/theme';
 import { Stars } from './Stars';

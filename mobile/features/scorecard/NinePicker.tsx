@@ -1,7 +1,6 @@
 import { type CourseSelection, listNines, type Scorecard } from '@marram/core';
 import { useTranslation } from 'react-i18next';
-import { Column, RadioChips } from '../../components';
-import { LabeledControl } from '../../components/LabeledControl';
+import { Column, LabeledControl, RadioChips } from '../../components';
 
 interface NinePickerProps {
   scorecard: Scorecard;

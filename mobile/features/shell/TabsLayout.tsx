@@ -2,8 +2,7 @@ import { Tabs } from 'expo-router/js-tabs';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Icon, type IconName } from '../../components';
-import { CountBadge } from '../../components/CountBadge';
+import { CountBadge, Icon, type IconName } from '../../components';
 import { colors, fonts } from '../../lib/theme';
 import { appendUnreadCount, useUnreadNotificationCount } from '../notifications';
 

@@ -1,5 +1,4 @@
 import { chatSlices } from '../chat';
-import { clubSlices } from '../club';
 import { exploreSlices } from '../explore';
 import { scorecardSlices } from '../scorecard';
 import { searchSlices } from '../search';
@@ -7,7 +6,6 @@ import { teeTimeSlices } from '../teeTimes';
 
 export const featureSlices = [
   ...chatSlices,
-  ...clubSlices,
   ...exploreSlices,
   ...scorecardSlices,
   ...searchSlices,

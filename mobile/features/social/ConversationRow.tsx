@@ -1,7 +1,6 @@
 import type { ConversationSummary } from '@marram/core';
 import { useTranslation } from 'react-i18next';
-import { Column, ListRow, Text } from '../../components';
-import { CountBadge } from '../../components/CountBadge';
+import { Column, CountBadge, ListRow, Text } from '../../components';
 import { useUser } from '../../lib/session';
 import { useIsLargeText } from '../../lib/useIsLargeText';
 import { appendUnreadCount, describeMessage, formatRecentTime } from '../notifications';

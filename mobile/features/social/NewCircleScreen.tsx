@@ -5,8 +5,14 @@ import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button, DiscardGuard, Screen, ScreenScrollView, Section } from '../../components';
-import { ScreenFooter } from '../../components/ScreenFooter';
+import {
+  Button,
+  DiscardGuard,
+  Screen,
+  ScreenFooter,
+  ScreenScrollView,
+  Section,
+} from '../../components';
 import { showErrorToast } from '../../lib/toast';
 import { useCreateCircleMutation } from './api/circles';
 import { CircleNameField } from './CircleNameField';

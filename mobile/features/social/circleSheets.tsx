@@ -3,8 +3,7 @@ import { type CircleDetail, circleNameSchema, type PublicProfile } from '@marram
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button, Sheet } from '../../components';
-import { FormSheet } from '../../components/FormSheet';
+import { Button, FormSheet, Sheet } from '../../components';
 import { useUser } from '../../lib/session';
 import { showErrorToast } from '../../lib/toast';
 import {

@@ -2,7 +2,7 @@ import type { MapCamera, Size } from '@marram/core';
 import { useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import MapView, { type Region } from 'react-native-maps';
-import { MeasuredView } from '../../components/MeasuredView';
+import { MeasuredView } from '../../components';
 import type { MapViewProps } from '../../lib/services';
 import { IS_MAPKIT, toMapCamera, toNativeCamera } from './camera';
 import { CourseOverlays } from './CourseOverlays';

@@ -5,12 +5,12 @@ import {
   Button,
   type ButtonProps,
   FACILITY_ICONS,
+  FoldedText,
   Icon,
   type IconName,
   Row,
   Text,
 } from '../../../components';
-import { FoldedText } from '../../../components/FoldedText';
 import { getDirectionsUrl, getPhoneUrl, openExternalUrl } from '../../../lib/externalLinks';
 import { spacing } from '../../../lib/theme';
 

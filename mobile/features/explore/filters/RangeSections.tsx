@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Column, Row, Text } from '../../../components';
-import { type IndexRange, RangeSlider } from '../../../components/RangeSlider';
+import { Column, type IndexRange, RangeSlider, Row, Text } from '../../../components';
 import { formatInteger, formatQuantity } from '../../../lib/format';
 import { usePreferences } from '../../../lib/preferences';
 import { convertLengthRange, formatRange } from './filterLabels';
