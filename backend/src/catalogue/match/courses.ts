@@ -127,5 +127,9 @@ export function groupByCourse(listings: ListingGroup, notes: Note[]): ListingGro
     else if (listing.lines)
       notes.push(createNote('Holes set aside: they fit no course of their club', listing));
   }
-  return groups.map((group) => group.sort((a, b) => listings.indexOf(a) - listings.indexOf(b)));
+  const compareByPrecedence = (a: NamedListing, b: NamedListing) =>
+    listings.indexOf(a) - listings.indexOf(b);
+  return groups
+    .map((group) => group.sort(compareByPrecedence))
+    .sort(([a], [b]) => compareByPrecedence(a, b));
 }
