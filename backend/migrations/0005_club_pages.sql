@@ -19,6 +19,13 @@ CREATE INDEX ON reviews (club_id, created_at, id);
 CREATE INDEX ON reviews (club_id, stars, created_at, id);
 CREATE INDEX ON reviews (club_id, (-stars), created_at, id);
 
+-- The user deleted a hidden review of this club or course, so their next review of it starts hidden.
+CREATE TABLE deleted_hidden_reviews (
+  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  target_id uuid NOT NULL,
+  PRIMARY KEY (user_id, target_id)
+);
+
 CREATE FUNCTION count_ratings(star_counts integer[]) RETURNS integer
 LANGUAGE sql IMMUTABLE PARALLEL SAFE
 RETURN star_counts[1] + star_counts[2] + star_counts[3] + star_counts[4] + star_counts[5];

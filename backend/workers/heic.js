@@ -13,12 +13,26 @@ const COLORSPACE_RGB = 1;
 const CHROMA_INTERLEAVED_RGB = 10;
 const CHANNEL_INTERLEAVED = 10;
 const APPLY_ROTATION = 1;
+const DEFAULT_OPTIONS = 0;
 const CHANNEL_COUNT = 3;
 // The sum of 16 x 16 samples is the most that fits in 16 bits.
 const MAX_SHRINK_FACTOR = 16;
 
-const errorPointer = libheif._malloc(16);
-const resultPointer = libheif._malloc(128);
+// The positions of the 32-bit fields in the structs heif_error and heif_image_tiling.
+const ERROR_FIELDS = { code: 0, subcode: 1 };
+const TILING_FIELDS = {
+  columnCount: 1,
+  rowCount: 2,
+  tileWidth: 3,
+  tileHeight: 4,
+  topOffset: 7,
+  leftOffset: 8,
+};
+
+// Every call writes its heif_error and its out parameter here. The size holds either struct.
+const MAX_STRUCT_BYTES = 128;
+const errorPointer = libheif._malloc(MAX_STRUCT_BYTES);
+const resultPointer = libheif._malloc(MAX_STRUCT_BYTES);
 
 /**
  * @typedef {{ width: number, height: number, pixels: Uint8Array }} RgbImage
@@ -31,28 +45,51 @@ function readField(pointer, fieldIndex = 0) {
 }
 
 function throwOnError() {
-  const code = readField(errorPointer);
-  if (code !== 0) throw new Error(`libheif error ${code}.${readField(errorPointer, 1)}`);
+  const code = readField(errorPointer, ERROR_FIELDS.code);
+  const subcode = readField(errorPointer, ERROR_FIELDS.subcode);
+  if (code !== 0) throw new Error(`libheif error ${code}.${subcode}`);
 }
 
 /** @param {number} handle */
 function readTiling(handle) {
   libheif._heif_image_handle_get_image_tiling(errorPointer, handle, APPLY_ROTATION, resultPointer);
   throwOnError();
-  const columnCount = readField(resultPointer, 1);
-  const rowCount = readField(resultPointer, 2);
-  const tileWidth = readField(resultPointer, 3);
-  const tileHeight = readField(resultPointer, 4);
+  const columnCount = readField(resultPointer, TILING_FIELDS.columnCount);
+  const rowCount = readField(resultPointer, TILING_FIELDS.rowCount);
+  const tileWidth = readField(resultPointer, TILING_FIELDS.tileWidth);
+  const tileHeight = readField(resultPointer, TILING_FIELDS.tileHeight);
   // Rotation can move the grid's overhang to the top or left. libheif's top_offset and left_offset
   // are then nonzero, but they measure the visible part of the edge tile and not the overhang.
   const overhangY = rowCount * tileHeight - libheif._heif_image_handle_get_height(handle);
   const overhangX = columnCount * tileWidth - libheif._heif_image_handle_get_width(handle);
-  const topOffset = readField(resultPointer, 7) > 0 ? overhangY : 0;
-  const leftOffset = readField(resultPointer, 8) > 0 ? overhangX : 0;
+  const topOffset = readField(resultPointer, TILING_FIELDS.topOffset) > 0 ? overhangY : 0;
+  const leftOffset = readField(resultPointer, TILING_FIELDS.leftOffset) > 0 ? overhangX : 0;
   return { columnCount, rowCount, tileWidth, tileHeight, topOffset, leftOffset };
 }
 
 /**
+ * Returns a heif_image, which the caller releases.
+ * @param {number} handle
+ * @param {number} column
+ * @param {number} row
+ */
+function decodeTile(handle, column, row) {
+  libheif._heif_image_handle_decode_image_tile(
+    errorPointer,
+    handle,
+    resultPointer,
+    COLORSPACE_RGB,
+    CHROMA_INTERLEAVED_RGB,
+    DEFAULT_OPTIONS,
+    column,
+    row,
+  );
+  throwOnError();
+  return readField(resultPointer);
+}
+
+/**
+ * Each canvas pixel sums a square of shrinkFactor x shrinkFactor pixels of the image.
  * @param {number} handle
  * @param {number} minLongSide
  * @returns {Canvas}
@@ -101,7 +138,13 @@ function openPrimaryImage(bytes) {
   const context = libheif._heif_context_alloc();
   const file = libheif._malloc(bytes.length);
   memory.HEAPU8.set(bytes, file);
-  libheif._heif_context_read_from_memory_without_copy(errorPointer, context, file, bytes.length, 0);
+  libheif._heif_context_read_from_memory_without_copy(
+    errorPointer,
+    context,
+    file,
+    bytes.length,
+    DEFAULT_OPTIONS,
+  );
   throwOnError();
   libheif._heif_context_get_primary_image_handle(errorPointer, context, resultPointer);
   throwOnError();
@@ -125,12 +168,7 @@ export function decodeHeic(bytes, minLongSide, maxTilePixels) {
   const canvas = createCanvas(handle, minLongSide);
   for (let row = 0; row < rowCount; row++) {
     for (let column = 0; column < columnCount; column++) {
-      // prettier-ignore
-      libheif._heif_image_handle_decode_image_tile(
-        errorPointer, handle, resultPointer, COLORSPACE_RGB, CHROMA_INTERLEAVED_RGB, 0, column, row,
-      );
-      throwOnError();
-      const tile = readField(resultPointer);
+      const tile = decodeTile(handle, column, row);
       addTile(canvas, tile, column * tileWidth - leftOffset, row * tileHeight - topOffset);
       libheif._heif_image_release(tile);
     }

@@ -42,7 +42,9 @@ export function insertClubPhoto(db: Queryable, userId: string, clubId: string, m
     ON CONFLICT DO NOTHING`);
 }
 
-/** Resolves to the number of deleted rows. */
+/** Resolves to the number of deleted rows. A hidden row stays: it keeps the files from being served. */
 export function deleteClubPhoto(db: Queryable, userId: string, photoId: string) {
-  return db.execute(sql`DELETE FROM club_photos WHERE id = ${photoId} AND user_id = ${userId}`);
+  return db.execute(
+    sql`DELETE FROM club_photos WHERE id = ${photoId} AND user_id = ${userId} AND NOT is_hidden`,
+  );
 }

@@ -37,11 +37,14 @@ export function findVisibleMedia(db: Queryable, mediaId: string) {
       AND NOT EXISTS (SELECT FROM club_photos WHERE club_photos.id = media.id AND is_hidden)`);
 }
 
-export async function disownMediaIfUnused(db: Queryable, mediaId: string): Promise<void> {
+export async function markMediaForDeletionIfUnused(db: Queryable, mediaId: string): Promise<void> {
   await db.execute(sql`UPDATE media SET user_id = NULL WHERE id = ${mediaId} AND ${IS_UNUSED}`);
 }
 
-export async function disownUnusedMedia(db: Queryable, createdBefore: Date): Promise<void> {
+export async function markUnusedMediaForDeletion(
+  db: Queryable,
+  createdBefore: Date,
+): Promise<void> {
   await db.execute(
     sql`UPDATE media SET user_id = NULL WHERE created_at < ${createdBefore} AND ${IS_UNUSED}`,
   );

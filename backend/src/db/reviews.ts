@@ -1,4 +1,4 @@
-import type { CreateReviewInput, Review, ReviewContent, ReviewTarget } from '@marram/core';
+import type { Review, ReviewContent, ReviewTarget } from '@marram/core';
 import sql from 'sql-template-tag';
 import type { Queryable } from './database';
 
@@ -14,6 +14,8 @@ interface TargetColumns {
   clubId: string;
   courseId: string | null;
 }
+
+type NewReview = TargetColumns & Pick<Review, 'id' | 'stars' | 'text' | 'isHidden'>;
 
 export function findReviewTarget(db: Queryable, { targetType, targetId }: ReviewTarget) {
   return db.queryOptionalRow<TargetColumns>(
@@ -33,12 +35,14 @@ export function findOwnReview(db: Queryable, userId: string, reviewId: string) {
 export function insertReview(
   db: Queryable,
   userId: string,
-  { id, clubId, courseId, stars, text }: Required<CreateReviewInput> & TargetColumns,
+  { id, clubId, courseId, stars, text, isHidden }: NewReview,
   now: Date,
 ) {
   return db.queryOptionalRow<Review>(sql`
-    INSERT INTO reviews (id, user_id, club_id, course_id, stars, text, created_at, updated_at)
-    VALUES (${id}, ${userId}, ${clubId}, ${courseId}, ${stars}, ${text}, ${now}, ${now})
+    INSERT INTO reviews
+      (id, user_id, club_id, course_id, stars, text, is_hidden, created_at, updated_at)
+    VALUES
+      (${id}, ${userId}, ${clubId}, ${courseId}, ${stars}, ${text}, ${isHidden}, ${now}, ${now})
     ON CONFLICT DO NOTHING
     RETURNING ${REVIEW_COLUMNS}`);
 }
@@ -57,7 +61,21 @@ export function updateReview(
     RETURNING ${REVIEW_COLUMNS}`);
 }
 
-/** Resolves to the number of deleted rows. */
 export function deleteReview(db: Queryable, userId: string, reviewId: string) {
-  return db.execute(sql`DELETE FROM reviews WHERE id = ${reviewId} AND user_id = ${userId}`);
+  return db.queryOptionalRow<Review>(sql`
+    DELETE FROM reviews WHERE id = ${reviewId} AND user_id = ${userId} RETURNING ${REVIEW_COLUMNS}`);
+}
+
+export async function recordDeletedHiddenReview(db: Queryable, userId: string, targetId: string) {
+  await db.execute(sql`
+    INSERT INTO deleted_hidden_reviews (user_id, target_id) VALUES (${userId}, ${targetId})
+    ON CONFLICT DO NOTHING`);
+}
+
+/** Deletes the record for `targetId`, and resolves to whether there was one. */
+export async function consumeDeletedHiddenReview(db: Queryable, userId: string, targetId: string) {
+  const deletedCount = await db.execute(
+    sql`DELETE FROM deleted_hidden_reviews WHERE user_id = ${userId} AND target_id = ${targetId}`,
+  );
+  return deletedCount > 0;
 }

@@ -12,7 +12,7 @@ import {
   listGolferPhotos,
   listOwnClubPhotos,
 } from '../db/clubPhotos';
-import { disownMediaIfUnused } from '../db/media';
+import { markMediaForDeletionIfUnused } from '../db/media';
 import { runWithUserLock } from '../db/userLock';
 import { ConflictError, InvalidInputError, NotFoundError } from '../errors';
 import type { Settings } from '../settings';
@@ -67,7 +67,7 @@ export async function removeClubPhoto(
   await runWithUserLock(context.db, userId, async (db) => {
     const deletedCount = await deleteClubPhoto(db, userId, photoId);
     if (deletedCount === 0) throw new NotFoundError('That photo has already been removed.');
-    await disownMediaIfUnused(db, photoId);
+    await markMediaForDeletionIfUnused(db, photoId);
   });
   await deleteOwnerlessMedia(context);
 }

@@ -5,7 +5,7 @@ import type { AppContext } from '../context';
 import {
   countUploadsSince,
   deleteMedia,
-  disownUnusedMedia,
+  markUnusedMediaForDeletion,
   findVisibleMedia,
   insertMedia,
   listOwnerlessMedia,
@@ -93,6 +93,6 @@ export async function deleteOwnerlessMedia({ db, settings }: AppContext): Promis
 
 /** Deletes each upload over a day old that is neither a profile photo nor a club photo. */
 export async function deleteUnusedMedia(context: AppContext): Promise<void> {
-  await disownUnusedMedia(context.db, getTimeOneDayAgo(context));
+  await markUnusedMediaForDeletion(context.db, getTimeOneDayAgo(context));
   await deleteOwnerlessMedia(context);
 }

@@ -10,10 +10,12 @@ import {
 import type { AppContext } from '../context';
 import { listReviews } from '../db/reviewList';
 import {
+  consumeDeletedHiddenReview,
   deleteReview,
   findOwnReview,
   findReviewTarget,
   insertReview,
+  recordDeletedHiddenReview,
   updateReview,
 } from '../db/reviews';
 import { hasTombstone, insertTombstone } from '../db/tombstones';
@@ -38,8 +40,9 @@ export function createReview(
     const target = await findReviewTarget(db, input);
     if (!target) throw new NotFoundError(`That ${input.targetType} is no longer listed.`);
 
+    const isHidden = await consumeDeletedHiddenReview(db, userId, input.targetId);
     const now = context.getCurrentTime();
-    const review = await insertReview(db, userId, { id, ...input, ...target }, now);
+    const review = await insertReview(db, userId, { id, ...input, ...target, isHidden }, now);
     if (review) return review;
     throw new ConflictError(`You’ve already reviewed this ${input.targetType}.`, 'review_exists');
   });
@@ -58,8 +61,9 @@ export async function editReview(
 
 export function removeReview(context: AppContext, userId: string, reviewId: string): Promise<void> {
   return runWithUserLock(context.db, userId, async (db) => {
-    const deletedCount = await deleteReview(db, userId, reviewId);
-    if (deletedCount === 0) throw new NotFoundError(NOT_FOUND_MESSAGE);
+    const review = await deleteReview(db, userId, reviewId);
+    if (!review) throw new NotFoundError(NOT_FOUND_MESSAGE);
+    if (review.isHidden) await recordDeletedHiddenReview(db, userId, review.targetId);
     await insertTombstone(db, userId, reviewId);
   });
 }

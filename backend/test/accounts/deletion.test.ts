@@ -80,6 +80,7 @@ async function addClubPageRows(user, text) {
   await postAs(user, `/clubs/${club.id}/photos`, { mediaId: (await uploadPhoto(user)).id });
   await postAs(user, '/corrections', { clubId: club.id, topic: 'other', text });
   await user.api.put(`/me/saved-clubs/${club.id}`);
+  await insertRow(db, 'deleted_hidden_reviews', { userId: user.id, targetId: club.id });
 }
 
 async function addSocialRows(user, text) {

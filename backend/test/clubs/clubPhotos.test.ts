@@ -31,6 +31,10 @@ function hasFiles() {
   return existsSync(getMediaDirectory(server.settings.MEDIA_DIR, photo.id));
 }
 
+function hidePhoto() {
+  return db.execute(sql`UPDATE club_photos SET is_hidden = true WHERE id = ${photo.id}`);
+}
+
 function insertPhotos(count) {
   return db.execute(sql`
     WITH uploads AS (
@@ -105,7 +109,14 @@ test('a reported photo reaches the editors', async () => {
 });
 
 test('a hidden photo is neither listed nor served', async () => {
-  await db.execute(sql`UPDATE club_photos SET is_hidden = true WHERE id = ${photo.id}`);
+  await hidePhoto();
   expect(await getClub()).toMatchObject({ golferPhotos: [], golferPhotoCount: 0 });
+  expect((await downloadMedia(server, photo.url)).response.status).toBe(404);
+});
+
+test('removing a hidden photo that the profile also uses does not serve it again', async () => {
+  await owner.api.patch('/me', { photoUrl: photo.thumbnailUrl });
+  await hidePhoto();
+  await owner.api.delete(`/photos/${photo.id}`);
   expect((await downloadMedia(server, photo.url)).response.status).toBe(404);
 });

@@ -188,4 +188,28 @@ describe('moderation', () => {
     await hideReview(await createReview());
     expect((await getClub()).ownReviews).toMatchObject([{ isHidden: true }]);
   });
+
+  describe('after its author deletes a hidden review', () => {
+    beforeEach(async () => {
+      const review = await createReview();
+      await hideReview(review);
+      await author.api.delete(`/reviews/${review.id}`);
+    });
+
+    test('the next review of that target starts hidden', async () => {
+      expect(await createReview()).toMatchObject({ isHidden: true });
+    });
+
+    test('a review of another target is visible', async () => {
+      const review = await createReview({ targetType: 'course', targetId: course.id });
+      expect(review).toMatchObject({ isHidden: false });
+    });
+
+    test('later reviews are visible once an editor has restored one', async () => {
+      const { id } = await createReview();
+      await db.execute(sql`UPDATE reviews SET is_hidden = false WHERE id = ${id}`);
+      await author.api.delete(`/reviews/${id}`);
+      expect(await createReview()).toMatchObject({ isHidden: false });
+    });
+  });
 });
