@@ -1,4 +1,4 @@
-import { type ReactNode, type Ref, useState } from 'react';
+import { type ReactNode, type Ref, useId, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import { colors, fonts, radius, spacing } from '../lib/theme';
 import { Icon, type IconName } from './Icon';
@@ -31,11 +31,12 @@ export function TextField({
   ...props
 }: TextFieldProps) {
   const [isFocused, setIsFocused] = useState(false);
+  const labelId = useId();
   const hasError = error !== undefined;
   return (
     <Column gap="xs">
       {!isCompact && (
-        <Text variant="overline" color="secondary" aria-hidden>
+        <Text variant="overline" color="secondary" id={labelId} accessibilityElementsHidden>
           {label}
         </Text>
       )}
@@ -43,6 +44,8 @@ export function TextField({
         {icon && <Icon name={icon} size={18} color="secondary" />}
         <TextInput
           aria-label={label}
+          // TalkBack can omit an input's own label once it has text, but reads a linked one.
+          aria-labelledby={isCompact ? undefined : labelId}
           accessibilityHint={error ?? hint}
           placeholderTextColor={colors.faint}
           selectionColor={colors.accent}

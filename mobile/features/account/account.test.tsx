@@ -28,6 +28,16 @@ describe('sign-in', () => {
     expectField('New password', 'new-password');
   });
 
+  test.each(['E-mail', 'Password'])(
+    'the %s field is linked to its label for TalkBack',
+    async (label) => {
+      await renderSignIn();
+      pressButton('Use a password instead');
+      const { id } = screen.getByText(label, { includeHiddenElements: true }).props;
+      expect(screen.getByLabelText(label).props['aria-labelledby']).toMatch(id);
+    },
+  );
+
   test('a failed code request keeps the screen and the typed address', async () => {
     const { getPathname } = await renderSignIn();
     typeText('E-mail', 'ada@marram.test');
