@@ -4,11 +4,15 @@
 CREATE INDEX users_search_words ON users
   USING gin ((' ' || fold_search_text(display_name || ' ' || handle)) gin_trgm_ops);
 
--- All that one user can see of another.
+-- All that one user can see of another. The handle is the display name until profile setup.
 CREATE VIEW public_profiles AS
 SELECT id, display_name,
-  json_build_object('id', id, 'displayName', display_name, 'handle', handle, 'photoUrl', photo_url)
-    AS profile
+  json_build_object(
+    'id', id,
+    'displayName', coalesce(nullif(display_name, ''), handle),
+    'handle', handle,
+    'photoUrl', photo_url
+  ) AS profile
 FROM users;
 
 -- Friendships and blocks
@@ -106,6 +110,8 @@ CREATE TABLE conversations (
   first_user_id uuid REFERENCES users ON DELETE SET NULL,
   second_user_id uuid REFERENCES users ON DELETE SET NULL,
   last_sequence integer NOT NULL DEFAULT 0,
+  -- The account deletions that have erased messages here. Nothing else changes a stored message.
+  erasure_count integer NOT NULL DEFAULT 0,
   UNIQUE (first_user_id, second_user_id),
   CHECK (first_user_id < second_user_id),
   CHECK (circle_id IS NULL OR num_nonnulls(first_user_id, second_user_id) = 0)
@@ -200,11 +206,18 @@ CREATE INDEX ON notifications (actor_id);
 -- Account deletion
 
 CREATE FUNCTION erase_social_data() RETURNS trigger LANGUAGE plpgsql AS $$
+DECLARE
+  conversation_ids uuid[] :=
+    ARRAY(SELECT DISTINCT conversation_id FROM messages WHERE sender_id = OLD.id);
 BEGIN
   DELETE FROM circle_members WHERE user_id = OLD.id;
   DELETE FROM conversations
   WHERE (first_user_id = OLD.id AND second_user_id IS NULL)
     OR (second_user_id = OLD.id AND first_user_id IS NULL);
+  UPDATE conversations SET erasure_count = erasure_count + 1 WHERE id = ANY(conversation_ids);
+  -- This includes the members of a circle that the user has already left.
+  PERFORM notify_relations_changed(user_id) FROM conversation_members
+  WHERE conversation_id = ANY(conversation_ids);
   UPDATE messages SET sender_id = NULL, text = '', mentions = '{}', tee_time = NULL
   WHERE sender_id = OLD.id;
   UPDATE messages SET mentions = array_remove(mentions, OLD.id)

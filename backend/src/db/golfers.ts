@@ -4,10 +4,10 @@ import type { Queryable } from './database';
 
 const SEARCH_RESULT_LIMIT = 20;
 
-/** Users who have completed their profile and have no block with `viewerId`, either way. */
+/** The other users who have no block with `viewerId`, in either direction. */
 function isVisibleTo(viewerId: string) {
   return sql`
-    users.id <> ${viewerId} AND users.display_name <> ''
+    users.id <> ${viewerId}
     AND users.id NOT IN (SELECT peer_id FROM blocked_pairs WHERE user_id = ${viewerId})`;
 }
 
@@ -24,7 +24,7 @@ export function searchGolfers(db: Queryable, viewerId: string, query: string) {
     SELECT id, display_name, handle, photo_url FROM users
     WHERE ' ' || fold_search_text(display_name || ' ' || handle)
         LIKE '% ' || nullif(fold_search_text(${query}), '') || '%'
-      AND ${isVisibleTo(viewerId)}
+      AND display_name <> '' AND ${isVisibleTo(viewerId)}
     ORDER BY handle = ltrim(lower(${query}), '@') DESC, length(display_name), display_name, handle
     LIMIT ${SEARCH_RESULT_LIMIT}`);
 }

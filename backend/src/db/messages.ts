@@ -1,4 +1,4 @@
-import type { Message, MessagePageQuery, ReportInput } from '@marram/core';
+import type { Message, MessagePage, MessagePageQuery, ReportInput } from '@marram/core';
 import sql from 'sql-template-tag';
 import { z } from 'zod';
 import type { Queryable } from './database';
@@ -38,8 +38,8 @@ export function findMessagePage(
   { before = MAX_SEQUENCE, limit }: MessagePageQuery,
 ) {
   // Sequences have no gaps, so a page is a range of the index, however long the conversation is.
-  return db.queryOptionalRow<{ messages: Message[] }>(sql`
-    SELECT (
+  return db.queryOptionalRow<MessagePage>(sql`
+    SELECT erasure_count, (
       SELECT coalesce(json_agg(${MESSAGE_JSON} ORDER BY sequence), '[]') FROM messages
       WHERE conversation_id = conversations.id
         AND sequence > page_end - ${limit} AND sequence <= page_end

@@ -27,6 +27,11 @@ async function resolveTeeTime(db: Queryable, teeTime: SlotReference): Promise<Me
   return { ...teeTime, startsAt: slot.startsAt };
 }
 
+function findMentionedIds(text: string, { members }: ConversationDetail, senderId: string) {
+  const recipients = members.filter(({ id }) => id !== senderId);
+  return [...new Set(findMentions(text, recipients).map(({ userId }) => userId))];
+}
+
 /** A member gets a mention or a message notification, never both. */
 async function notifyMembers(
   transaction: Queryable,
@@ -73,7 +78,7 @@ export function sendMessage(
       conversationId,
       senderId,
       text,
-      mentions: [...new Set(findMentions(text, conversation.members).map(({ userId }) => userId))],
+      mentions: findMentionedIds(text, conversation, senderId),
       teeTime: teeTime ? await resolveTeeTime(transaction, teeTime) : null,
       sentAt: getCurrentTime().toISOString(),
     });

@@ -53,6 +53,11 @@ describe('after an account is deleted', async () => {
     expect(message).toMatchObject({ senderId: null, sender: null, text: '', mentions: [] });
   });
 
+  test("its conversation's pages report the erasure", async () => {
+    const { body } = await laterMember.api.get(`/conversations/${circle.id}/messages`);
+    expect(body.erasureCount).toBe(1);
+  });
+
   test("another user's message no longer mentions it", async () => {
     const [, reply] = await listMessages(laterMember, circle);
     expect(reply).toMatchObject({ senderId: earlierMember.id, mentions: [] });

@@ -28,6 +28,22 @@ async function searchHandles(user, q) {
   return golfers.map(({ handle }) => handle);
 }
 
+describe('a user who has not completed profile setup', () => {
+  test('can be sent a request by id', async () => {
+    const addressee = await server.createUser({ displayName: '' });
+    const { body } = await requestFriendship(await server.createUser(), addressee);
+    expect(body.status).toBe('pending');
+  });
+
+  test('is listed under the handle', async () => {
+    const requester = await server.createUser({ displayName: '' });
+    const addressee = await server.createUser();
+    await requestFriendship(requester, addressee);
+    const [request] = await listFriendships(addressee);
+    expect(request.peer.displayName).toBe(requester.handle);
+  });
+});
+
 describe('states', () => {
   test.each([
     ['addressee', 'accepted', 200],

@@ -81,6 +81,18 @@ describe("a user's channel", () => {
     expect(client.events.map(({ type }) => type)).not.toContain('mention');
   });
 
+  test("announces the deletion of a former member's account", async () => {
+    const { owner, member, circle } = await createCircleOfTwo(server);
+    await postMessage(member, circle, 'Goodbye');
+    await member.api.delete(`/circles/${circle.id}/members/${member.id}`);
+    const client = await subscribeOnPeer(owner);
+    await postAndWaitForDelivery(owner, circle, 'Anyone?', client);
+
+    const startIndex = client.events.length;
+    await member.api.delete('/me');
+    expect(await client.waitForEvent({ type: 'relations_changed' }, startIndex)).toBeDefined();
+  });
+
   test('announces a friend request', async () => {
     const [requester, addressee] = await createUsers(server, 2);
     const client = await subscribeOnPeer(addressee);

@@ -63,6 +63,14 @@ describe('sending', () => {
     const { body } = await postMessage(owner, circle, `@${member.handle} @${stranger.handle}`);
     expect(body.mentions).toEqual([member.id]);
   });
+
+  test('a first name that the sender shares mentions the other member', async () => {
+    const sender = await server.createUser({ displayName: 'Sam Lee' });
+    const recipient = await server.createUser({ displayName: 'Sam Ortiz' });
+    const circle = await createCircle(sender, [recipient]);
+    const { body } = await postMessage(sender, circle, '@Sam tee at 9?');
+    expect(body.mentions).toEqual([recipient.id]);
+  });
 });
 
 describe('a tee time', async () => {

@@ -40,8 +40,12 @@ export const messagePageQuerySchema = z.object({
 });
 export type MessagePageQuery = z.infer<typeof messagePageQuerySchema>;
 
-/** Oldest first. */
-export const messagePageSchema = z.object({ messages: z.array(messageSchema) });
+export const messagePageSchema = z.object({
+  /** Oldest first. */
+  messages: z.array(messageSchema),
+  /** Increases when an account deletion erases messages, which makes loaded pages stale. */
+  erasureCount: z.int(),
+});
 export type MessagePage = z.infer<typeof messagePageSchema>;
 
 export const readMarkerSchema = z.object({ sequence: sequenceSchema });

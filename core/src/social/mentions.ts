@@ -1,7 +1,7 @@
 import type { PublicProfile } from '../accounts';
 
 // The "@" must start a word, so that an e-mail address is not a mention.
-const MENTION_PATTERN = /(^|[\s(,])@([^\s@.,!?:;()'’"]*)/g;
+const MENTION_PATTERN = /(^|[\s(,"“‘])@([\p{L}\p{M}\p{N}_-]*)/gu;
 
 /** An "@name" in a text. `start` is the index of the "@", and `end` is exclusive. */
 export interface MentionToken {

@@ -1,3 +1,4 @@
+import { MAX_MESSAGE_LENGTH } from '@marram/core';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { createErrorReply } from '../../test/fakeApi';
@@ -31,13 +32,14 @@ function createMessage(sequence, fields = {}) {
 /** The server's latest page is whatever `storedMessages` holds at the time of the request. */
 function renderConversation({
   storedMessages = [],
+  getPage = () => ({ messages: [...storedMessages], erasureCount: 0 }),
   handleSend = null,
   path = SCREEN_PATH,
   services = {},
 }) {
   const handlers = {
     [`GET ${API_PATH}`]: CONVERSATION,
-    [`GET ${API_PATH}/messages`]: () => ({ messages: [...storedMessages] }),
+    [`GET ${API_PATH}/messages`]: getPage,
     [`POST ${API_PATH}/messages`]: handleSend,
   };
   return renderApp(path, { handlers, services });
@@ -121,6 +123,32 @@ test('a refused message keeps its text and can be sent again', async () => {
   await runAndSettle(() => fireEvent.press(screen.getByLabelText('Retry')));
   expect(getShownTexts()).toEqual(['Text 1']);
 });
+
+test('a message that is refused for its length is shown as not sent', async () => {
+  await renderConversation({ handleSend: createErrorReply(400, 'Too long') });
+  await sendText('a'.repeat(MAX_MESSAGE_LENGTH + 1));
+  expect(screen.getByText('Not sent')).toBeOnTheScreen();
+});
+
+test.each([
+  { erasureCount: 0, expectedTexts: ['Text 1', 'Text 2'] },
+  { erasureCount: 1, expectedTexts: ['Text 2'] },
+])(
+  'with an older page loaded, a reload with erasureCount $erasureCount shows $expectedTexts',
+  async ({ erasureCount, expectedTexts }) => {
+    const getPage = jest.fn(({ params }) => ({
+      messages: [createMessage(params?.before ? 1 : 2)],
+      erasureCount: 0,
+    }));
+    await renderConversation({ getPage });
+    const loadOlderButton = await screen.findByLabelText('Load earlier messages');
+    await runAndSettle(() => fireEvent.press(loadOlderButton));
+
+    getPage.mockReturnValue({ messages: [createMessage(2)], erasureCount });
+    await acknowledgeSubscription();
+    expect(getShownTexts()).toEqual(expectedTexts);
+  },
+);
 
 test("the composer's text is kept when the screen is left", async () => {
   await renderConversation({});

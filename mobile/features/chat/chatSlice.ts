@@ -1,5 +1,5 @@
-import type { Message } from '@marram/core';
-import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
+import type { Message, MessagePage } from '@marram/core';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 import { writeSynced } from '../../lib/queue';
 import { chatApi, MESSAGE_ENTITY_TYPE } from './api';
@@ -15,16 +15,36 @@ export const persistedChatSchema = z.object({
 interface ChatState extends z.infer<typeof persistedChatSchema> {
   /** Every message received from a page, the socket or the reply to a send. */
   messagesByConversation: Record<string, Message[]>;
+  /** The erasureCount of each conversation's latest page. */
+  erasureCounts: Record<string, number>;
 }
 
-const initialState: ChatState = { composerTexts: {}, messagesByConversation: {} };
+const initialState: ChatState = {
+  composerTexts: {},
+  messagesByConversation: {},
+  erasureCounts: {},
+};
 
 /** All of `messages` belong to one conversation. */
 function addMessages({ messagesByConversation }: ChatState, messages: Message[]): void {
   const conversationId = messages[0]?.conversationId;
   if (conversationId === undefined) return;
-  const heldMessages = messagesByConversation[conversationId] ?? NO_MESSAGES;
-  messagesByConversation[conversationId] = mergeMessages(heldMessages, messages);
+  const loadedMessages = messagesByConversation[conversationId] ?? NO_MESSAGES;
+  messagesByConversation[conversationId] = mergeMessages(loadedMessages, messages);
+}
+
+/** Older pages are never refetched, so an erasure discards them with the deleted account's text. */
+function addLatestPage(state: ChatState, conversationId: string, page: MessagePage): void {
+  const { messagesByConversation, erasureCounts } = state;
+  if (page.erasureCount !== erasureCounts[conversationId]) {
+    const firstSequence = page.messages[0]?.sequence ?? 1;
+    const loadedMessages = messagesByConversation[conversationId] ?? NO_MESSAGES;
+    messagesByConversation[conversationId] = loadedMessages.filter(
+      ({ sequence }) => sequence >= firstSequence,
+    );
+    erasureCounts[conversationId] = page.erasureCount;
+  }
+  addMessages(state, page.messages);
 }
 
 export const chatSlice = createSlice({
@@ -32,15 +52,6 @@ export const chatSlice = createSlice({
   initialState,
   reducers: {
     messagesReceived: (state, { payload }: PayloadAction<Message[]>) => addMessages(state, payload),
-    /** Drops the pages that are never refetched, and so would keep a deleted account's text. */
-    olderMessagesReleased(
-      { messagesByConversation },
-      { payload }: PayloadAction<{ conversationId: string; before: number }>,
-    ) {
-      messagesByConversation[payload.conversationId] = (
-        messagesByConversation[payload.conversationId] ?? NO_MESSAGES
-      ).filter(({ sequence }) => sequence >= payload.before);
-    },
     composerTextChanged(
       { composerTexts },
       { payload }: PayloadAction<{ conversationId: string; text: string }>,
@@ -55,10 +66,13 @@ export const chatSlice = createSlice({
       .addCase(writeSynced, (state, { payload: { entityType, response } }) => {
         if (entityType === MESSAGE_ENTITY_TYPE) addMessages(state, [response as Message]);
       })
-      .addMatcher(
-        isAnyOf(getLatestMessages.matchFulfilled, getOlderMessages.matchFulfilled),
-        (state, { payload }) => addMessages(state, payload.messages),
-      );
+      .addMatcher(getLatestMessages.matchFulfilled, (state, { payload, meta }) =>
+        addLatestPage(state, meta.arg.originalArgs, payload),
+      )
+      .addMatcher(getOlderMessages.matchFulfilled, (state, { payload, meta }) => {
+        const erasureCount = state.erasureCounts[meta.arg.originalArgs.conversationId] ?? 0;
+        if (payload.erasureCount >= erasureCount) addMessages(state, payload.messages);
+      });
   },
   selectors: {
     selectMessages: (state, conversationId: string) =>
@@ -70,5 +84,5 @@ export const chatSlice = createSlice({
 
 export type ChatRootState = Record<typeof chatSlice.name, ChatState>;
 
-export const { messagesReceived, olderMessagesReleased, composerTextChanged } = chatSlice.actions;
+export const { messagesReceived, composerTextChanged } = chatSlice.actions;
 export const { selectMessages, selectComposerText } = chatSlice.selectors;

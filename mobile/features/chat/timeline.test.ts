@@ -17,11 +17,11 @@ test('batches merge into one copy of each message in order, however they arrive'
 });
 
 test.each([
-  { held: [1, 2, 3, 4], anchor: 2, expected: [1, 2, 3, 4] },
-  { held: [1, 2, 7, 8], anchor: 8, expected: [7, 8] },
-  { held: [1, 2, 4], anchor: 2, expected: [1, 2] },
-  { held: [1, 2], anchor: 0, expected: [1, 2] },
-  { held: [5], anchor: 0, expected: [] },
-])('$held anchored at $anchor shows $expected', ({ held, anchor, expected }) => {
-  expect(getContiguousMessages(createMessages(held), anchor)).toEqual(createMessages(expected));
+  { loaded: [1, 2, 3, 4], anchor: 2, expected: [1, 2, 3, 4] },
+  { loaded: [1, 2, 7, 8], anchor: 8, expected: [7, 8] },
+  { loaded: [1, 2, 4], anchor: 2, expected: [1, 2] },
+  { loaded: [1, 2], anchor: 0, expected: [1, 2] },
+  { loaded: [5], anchor: 0, expected: [] },
+])('$loaded anchored at $anchor shows $expected', ({ loaded, anchor, expected }) => {
+  expect(getContiguousMessages(createMessages(loaded), anchor)).toEqual(createMessages(expected));
 });

@@ -1,16 +1,16 @@
 import type { Message } from '@marram/core';
 
-/** The union in sequence order. A received message replaces the held one with the same sequence. */
-export function mergeMessages(heldMessages: Message[], receivedMessages: Message[]): Message[] {
+/** The union in sequence order. A received message replaces a loaded one of the same sequence. */
+export function mergeMessages(loadedMessages: Message[], receivedMessages: Message[]): Message[] {
   const messagesBySequence = new Map(
-    [...heldMessages, ...receivedMessages].map((message) => [message.sequence, message]),
+    [...loadedMessages, ...receivedMessages].map((message) => [message.sequence, message]),
   );
   return [...messagesBySequence.values()].sort((a, b) => a.sequence - b.sequence);
 }
 
 /**
  * The messages that connect to `anchorSequence` without a gap, oldest first. Any other message
- * stays hidden until paging or the socket fills the gap, so no conversation is shown with a hole.
+ * stays hidden until paging or the socket fills the gap.
  */
 export function getContiguousMessages(messages: Message[], anchorSequence: number): Message[] {
   const sequences = new Set(messages.map(({ sequence }) => sequence));

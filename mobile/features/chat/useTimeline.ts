@@ -5,12 +5,7 @@ import { api } from '../../lib/api';
 import { useConnectionState, useLiveChannels } from '../../lib/live';
 import { useAppDispatch } from '../../lib/store';
 import { chatApi, useGetLatestMessagesQuery, useLazyGetOlderMessagesQuery } from './api';
-import {
-  type ChatRootState,
-  messagesReceived,
-  olderMessagesReleased,
-  selectMessages,
-} from './chatSlice';
+import { type ChatRootState, messagesReceived, selectMessages } from './chatSlice';
 import { getContiguousMessages } from './timeline';
 
 const FALLBACK_POLLING_INTERVAL_MS = 15_000;
@@ -29,10 +24,12 @@ export function useTimeline(conversationId: string) {
   const fetchLatestPage = chatApi.usePrefetch('getLatestMessages', { force: true });
 
   const latestPage = latestPageQuery.data?.messages ?? [];
-  const heldMessages = useSelector((state: ChatRootState) => selectMessages(state, conversationId));
-  const messages = getContiguousMessages(heldMessages, latestPage.at(-1)?.sequence ?? 0);
+  const loadedMessages = useSelector((state: ChatRootState) =>
+    selectMessages(state, conversationId),
+  );
+  const messages = getContiguousMessages(loadedMessages, latestPage.at(-1)?.sequence ?? 0);
   const firstSequence = messages[0]?.sequence ?? 1;
-  const hasGapAtEnd = messages.at(-1) !== heldMessages.at(-1);
+  const hasGapAtEnd = messages.at(-1) !== loadedMessages.at(-1);
 
   // Unlike refetch(), an invalidation also repeats a request that is already in flight.
   function reloadLatestPage(): void {
@@ -53,12 +50,11 @@ export function useTimeline(conversationId: string) {
     if (hasGapAtEnd) fillGap();
   }, [hasGapAtEnd]);
 
-  const handleClose = useEffectEvent(() => {
-    dispatch(olderMessagesReleased({ conversationId, before: latestPage[0]?.sequence ?? 1 }));
+  const refreshOfflineCopy = useEffectEvent(() => {
     // The offline copy is the last page fetched, which lacks the messages that came by socket.
     if (messages.at(-1)?.id !== latestPage.at(-1)?.id) void fetchLatestPage(conversationId);
   });
-  useEffect(() => () => handleClose(), []);
+  useEffect(() => () => refreshOfflineCopy(), []);
 
   return {
     latestPageQuery,

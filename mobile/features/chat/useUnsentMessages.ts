@@ -1,4 +1,4 @@
-import { type NewMessage, newMessageSchema } from '@marram/core';
+import type { NewMessage } from '@marram/core';
 import { type QueuedWrite, useDrafts, useQueuedWrites } from '../../lib/queue';
 import { getMessagesUrl, MESSAGE_ENTITY_TYPE } from './api';
 
@@ -16,7 +16,8 @@ export function useUnsentMessages(conversationId: string): UnsentMessage[] {
   return writes
     .filter(({ url }) => url === getMessagesUrl(conversationId))
     .map(({ body, reason }) => ({
-      ...newMessageSchema.parse(body),
+      // Not parsed: a message that the server refused as invalid has to be shown too.
+      ...(body as NewMessage),
       conversationId,
       refusalReason: reason,
     }));
