@@ -112,11 +112,18 @@ export async function upsertSheet(
     RETURNING pg_notify(${sheetChangedTopic.name}, ${JSON.stringify(change)})`);
 }
 
-/** Deletes the sheets whose date has ended in their club's time zone. */
+/**
+ * Deletes the sheets whose date has ended in their club's time zone. An uncommitted sheet locks its
+ * course, which is left for the next run: update_has_feed would not see that sheet.
+ */
 export async function deletePastSheets(db: Queryable, now: Date): Promise<void> {
   await db.execute(sql`
-    DELETE FROM tee_sheets sheet
-    USING courses course JOIN clubs club ON club.id = course.club_id
-    WHERE course.id = sheet.course_id
-      AND sheet.date < (${now}::timestamptz AT TIME ZONE club.time_zone)::date`);
+    DELETE FROM tee_sheets WHERE (course_id, date) IN (
+      SELECT sheet.course_id, sheet.date
+      FROM tee_sheets sheet
+      JOIN courses course ON course.id = sheet.course_id
+      JOIN clubs club ON club.id = course.club_id
+      WHERE sheet.date < (${now}::timestamptz AT TIME ZONE club.time_zone)::date
+      FOR UPDATE OF course SKIP LOCKED
+    )`);
 }

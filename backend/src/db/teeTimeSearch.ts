@@ -56,20 +56,28 @@ export function listCourseSheets(
     ORDER BY ${getCourseOrder(scope)}`);
 }
 
-/** The 20 nearest clubs without a feed, other than private ones. */
+/** True when the row "course" has a feed, or shares a nine with a course that has one. */
+const IS_COVERED_BY_FEED = sql`EXISTS (
+  SELECT FROM courses sibling
+  WHERE sibling.club_id = course.club_id AND sibling.has_feed
+    AND ARRAY[sibling.id, sibling.first_nine_id, sibling.second_nine_id]
+      && ARRAY[course.id, course.first_nine_id, course.second_nine_id]
+)`;
+
+/** The 20 nearest clubs that have a course without a feed, other than private ones. */
 export function listDirectBookingClubs(db: Queryable, area: TeeTimeArea) {
   return db.queryRows<DirectBookingClub>(sql`
     SELECT club.id, club.name, club.access_type, club.lat, club.lng,
-      club.booking_url, club.phone, club.website, totals.holes
+      club.booking_url, club.phone, club.website, direct.courses, direct.holes
     FROM clubs club, LATERAL (
-      SELECT bool_or(has_feed) AS has_feed,
+      SELECT json_agg(json_build_object('id', id, 'name', name) ORDER BY name) AS courses,
         CASE WHEN every(holes IS NOT NULL)
           THEN sum(holes) FILTER (WHERE first_nine_id IS NULL)
         END AS holes
-      FROM courses WHERE club_id = club.id
-    ) totals
+      FROM courses course WHERE club_id = club.id AND NOT ${IS_COVERED_BY_FEED}
+    ) direct
     WHERE ${matchArea(sql`club.earth_point`, area)}
-      AND club.access_type IS DISTINCT FROM 'private' AND NOT totals.has_feed
+      AND club.access_type IS DISTINCT FROM 'private' AND direct.courses IS NOT NULL
     ORDER BY club.earth_point <-> ${toEarthPoint(area)}
     LIMIT 20`);
 }

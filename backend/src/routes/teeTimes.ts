@@ -31,7 +31,7 @@ export const teeTimeRoutes = [
   defineRoute({
     method: 'get',
     path: '/teetimes/direct',
-    summary: 'List the 20 nearest clubs that send no feed and are not private',
+    summary: 'List the 20 nearest clubs that have a course without a feed and are not private',
     query: teeTimeAreaQuerySchema,
     response: directBookingResponseSchema,
     handle: async ({ query }, { db }) => ({

@@ -1,9 +1,12 @@
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
+import { feedDaySchema } from '@marram/core';
 import { insertRow } from '@marram/dev/database/rowFactories';
 import sql from 'sql-template-tag';
 import { beforeEach, describe, expect, test } from 'vitest';
+import { lockSheetCourse } from '../../src/db/teeSheets';
 import { teeTimeJobs } from '../../src/jobs/teeTimes';
+import { SheetWriter } from '../../src/services/feed/sheetWriter';
 import { startTestServer } from '../support/testServer';
 import { createFeedingCourse, createSlot, DATE, NOW } from './support';
 
@@ -281,5 +284,19 @@ describe('cleanup jobs', () => {
     await putDay({ slots: [createSlot('18:00')] });
     await runJobsAt('2027-05-16T07:20:00Z');
     expect(await getSheet()).toBeUndefined();
+  });
+
+  test('do not hide a new day that commits after they run', async () => {
+    const { club, course, putDay, getSlotIds } = await createCourse();
+    await putDay({ slots: [] });
+    const date = '2027-05-16';
+    const day = feedDaySchema.parse({ generatedAt: NOW, slots: [createSlot('07:40')] });
+
+    await server.db.runTransaction(async (transaction) => {
+      const lockedCourse = await lockSheetCourse(transaction, club.id, course.id);
+      await new SheetWriter(transaction, lockedCourse, new Date(NOW)).replaceDay(date, day);
+      await runJobsAt('2027-05-16T07:20:00Z');
+    });
+    expect(await getSlotIds({ date })).toEqual(['07:40']);
   });
 });

@@ -1,5 +1,6 @@
 import { formatNearParameter, getDestination } from '@marram/core';
-import { insertCourse } from '@marram/dev/database/rowFactories';
+import { insertClub, insertCourse } from '@marram/dev/database/rowFactories';
+import { insertTeeSheet } from '@marram/dev/database/teeSheets';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { startTestServer } from '../support/testServer';
 import { createFeedingCourse, createSlot, DATE, NOW } from './support';
@@ -170,5 +171,27 @@ describe('area', () => {
       { name: 'Public', holes: 27 },
       { name: 'Unknown access', holes: 18 },
     ]);
+  });
+
+  test('a course without a feed books direct when another course of its club has one', async () => {
+    const { club } = await createCourseWithDay([], { lat: 12, lng: 12 });
+    await insertCourse(server.db, club, { name: 'Short', holes: 9 });
+
+    const { body } = await user.api.get('/teetimes/direct', { near: '12,12' });
+    expect(body.clubs).toMatchObject([{ courses: [{ name: 'Short' }], holes: 9 }]);
+  });
+
+  test('the nines of an 18 that has a feed do not book direct', async () => {
+    const club = await insertClub(server.db, { lat: 14, lng: 14 });
+    const first = await insertCourse(server.db, club, { name: 'Red', holes: 9 });
+    const second = await insertCourse(server.db, club, { name: 'Blue', holes: 9 });
+    const course = await insertCourse(server.db, club, {
+      firstNineId: first.id,
+      secondNineId: second.id,
+    });
+    await insertTeeSheet(server.db, course.id, DATE, [], { now: new Date(NOW) });
+
+    const { body } = await user.api.get('/teetimes/direct', { near: '14,14' });
+    expect(body.clubs).toEqual([]);
   });
 });

@@ -152,7 +152,8 @@ export const directBookingClubSchema = bookingContactSchema.extend({
   id: idSchema,
   name: z.string(),
   accessType: accessTypeSchema.nullable(),
-  holes: z.int().nullable(),
+  courses: z.array(z.object({ id: idSchema, name: z.string() })).describe('Those without a feed'),
+  holes: z.int().nullable().describe('The physical holes of those courses'),
 });
 export type DirectBookingClub = z.infer<typeof directBookingClubSchema>;
 

@@ -17,8 +17,9 @@ export function locateDevice(): AppThunk<Promise<Coordinates | null>> {
 
 function refreshPosition(): AppThunk {
   return (dispatch, getState) => {
-    // Android's permission dialog backgrounds the app, so asking after a refusal would loop.
-    if (selectLocation(getState()).status !== 'unavailable') void dispatch(locateDevice());
+    // Android's permission dialog backgrounds the app, which resumes before the result arrives.
+    // Reading again without a position would show the dialog a second time.
+    if (selectLocation(getState()).status === 'available') void dispatch(locateDevice());
   };
 }
 
@@ -29,6 +30,7 @@ export function useLocationSync(): void {
   useEffect(() => {
     if (isForeground) dispatch(refreshPosition());
   }, [dispatch, isForeground]);
+  useEffect(() => void dispatch(locateDevice()), [dispatch]);
 }
 
 export function useDeviceLocation(): LocationState {

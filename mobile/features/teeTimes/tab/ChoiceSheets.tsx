@@ -87,6 +87,7 @@ export function HolesSheet({ onClose }: CloseProps) {
 export function PriceSheet({ currency, onClose }: CloseProps & { currency: string }) {
   const { t } = useTranslation('teeTimes');
   const { search, updateSearch } = useTeeTimeSearch();
+  const { priceLimit } = search;
   return (
     <ChoiceSheet
       title={t('price.title')}
@@ -97,9 +98,11 @@ export function PriceSheet({ currency, onClose }: CloseProps & { currency: strin
             ? t('price.any')
             : t('price.limit', { price: formatPrice(limit, currency) }),
       }))}
-      value={search.priceLimit?.maxPriceCents ?? null}
+      value={
+        priceLimit && (priceLimit.currency === currency ? priceLimit.maxPriceCents : undefined)
+      }
       onChange={(maxPriceCents) =>
-        updateSearch({ priceLimit: maxPriceCents === null ? null : { maxPriceCents, currency } })
+        updateSearch({ priceLimit: maxPriceCents ? { maxPriceCents, currency } : null })
       }
       onClose={onClose}
     >

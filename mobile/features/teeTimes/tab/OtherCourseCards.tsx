@@ -48,13 +48,13 @@ export function UnavailableCourseCard({
   );
 }
 
-export function DirectBookingCard({
-  club,
-  distanceKm,
-}: {
+interface DirectBookingCardProps {
   club: DirectBookingClub;
+  title: string;
   distanceKm: number;
-}) {
+}
+
+export function DirectBookingCard({ club, title, distanceKm }: DirectBookingCardProps) {
   const { t } = useTranslation(['teeTimes', 'common']);
   const isLargeText = useIsLargeText();
   const booking = getBookingAction(club, club.name);
@@ -64,14 +64,14 @@ export function DirectBookingCard({
     formatDistance(distanceKm, usePreferences().distanceUnit),
   ]);
   return (
-    <Card role="group" aria-label={club.name} style={!isLargeText && styles.directCard}>
+    <Card role="group" aria-label={title} style={!isLargeText && styles.directCard}>
       <Touchable
-        label={[club.name, t('club.directTitle'), facts].join(', ')}
+        label={[title, t('club.directTitle'), facts].join(', ')}
         hint={t('results.openClub')}
         onPress={() => openClub(club)}
         style={!isLargeText && styles.directSummary}
       >
-        <Text variant="bodyStrong">{club.name}</Text>
+        <Text variant="bodyStrong">{title}</Text>
         <Text variant="caption" color="secondary">
           {facts}
         </Text>

@@ -1,5 +1,6 @@
 import {
   type DirectBookingClub,
+  formatCourseTitle,
   getDistanceKm,
   type TeeTimeArea,
   type TeeTimeResult,
@@ -29,11 +30,30 @@ export interface ResultsProps {
 
 type ListItem =
   | { type: 'open' | 'unavailable'; key: string; result: TeeTimeResult }
-  | { type: 'direct'; key: string; club: DirectBookingClub }
+  | { type: 'direct'; key: string; club: DirectBookingClub; title: string }
   | { type: 'heading'; key: 'unavailable' | 'direct' };
 
 function createSection(key: 'unavailable' | 'direct', items: ListItem[]): ListItem[] {
   return items.length > 0 ? [{ type: 'heading', key }, ...items] : [];
+}
+
+/** Names the courses that book direct when the club's other courses are in `results`. */
+function createDirectItem(club: DirectBookingClub, results: TeeTimeResult[]): ListItem | null {
+  const item = { type: 'direct', key: club.id, club, title: club.name } as const;
+  if (!results.some(({ course }) => course.clubId === club.id)) return item;
+
+  // A course can start a feed after `club` has loaded, which also makes club.holes stale.
+  const courses = club.courses.filter(
+    ({ id }) => !results.some(({ course }) => course.courseId === id),
+  );
+  if (courses.length === 0) return null;
+  const holes = courses.length === club.courses.length ? club.holes : null;
+  const name = courses.map((course) => course.name).join(', ');
+  return {
+    ...item,
+    club: { ...club, holes },
+    title: formatCourseTitle({ name, clubName: club.name }),
+  };
 }
 
 function createItems(results: TeeTimeResult[], directClubs: DirectBookingClub[]): ListItem[] {
@@ -42,10 +62,7 @@ function createItems(results: TeeTimeResult[], directClubs: DirectBookingClub[])
     key: result.course.courseId,
     result,
   }));
-  // A club can start a feed after the list of direct-booking clubs has loaded.
-  const clubItems = directClubs
-    .filter((club) => !results.some(({ course }) => course.clubId === club.id))
-    .map((club): ListItem => ({ type: 'direct', key: club.id, club }));
+  const clubItems = directClubs.flatMap((club) => createDirectItem(club, results) ?? []);
   return [
     ...courseItems.filter((item) => item.type === 'open'),
     ...createSection(
@@ -94,7 +111,11 @@ export function ResultList({ area, day, results, onSlotPress }: ResultsProps) {
         return <UnavailableCourseCard result={item.result} />;
       case 'direct':
         return (
-          <DirectBookingCard club={item.club} distanceKm={getDistanceKm(area.near, item.club)} />
+          <DirectBookingCard
+            club={item.club}
+            title={item.title}
+            distanceKm={getDistanceKm(area.near, item.club)}
+          />
         );
       case 'open':
         return (

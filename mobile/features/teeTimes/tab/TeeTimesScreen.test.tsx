@@ -2,16 +2,17 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState, Linking } from 'react-native';
 import { createErrorReply, NETWORK_ERROR } from '../../../test/fakeApi';
 import { renderApp } from '../../../test/renderApp';
+import { teeTimesSlice } from '../teeTimesSlice';
 import { CHICAGO, createCourse, createRate, createSlot, DATE, MORNING } from '../test/fixtures';
 
 const getButton = (name) => screen.getByRole('button', { name });
 const flushRequests = () => act(() => jest.advanceTimersByTimeAsync(100));
 
 /** `handler` answers GET /teetimes. */
-async function renderTab(handler, { now = MORNING, services = {} } = {}) {
+async function renderTab(handler, { now = MORNING, services = {}, directClubs = [] } = {}) {
   jest.useFakeTimers({ now: Date.parse(now) });
   const app = await renderApp('/tee-times', {
-    handlers: { 'GET /teetimes': handler, 'GET /teetimes/direct': { clubs: [] } },
+    handlers: { 'GET /teetimes': handler, 'GET /teetimes/direct': { clubs: directClubs } },
     services: { locator: { getPosition: async () => CHICAGO }, ...services },
   });
   await flushRequests();
@@ -82,6 +83,49 @@ test('a change made while the app was in the background shows on its return', as
   slots = slots.slice(1);
   await setAppState('active');
   expect(screen.getByText('1 time at 1 course')).toBeOnTheScreen();
+});
+
+test('a return from the permission dialog does not request the position again', async () => {
+  const getPosition = jest.fn(() => new Promise(() => undefined));
+  await renderTab({ courses: [] }, { services: { locator: { getPosition } } });
+  await setAppState('background');
+  await setAppState('active');
+  expect(getPosition).toHaveBeenCalledTimes(1);
+});
+
+test.each([
+  [0.001, '41.8800,-87.6300'],
+  [0.01, '41.8900,-87.6300'],
+])('after a move of %d degrees the search is near %s', async (offset, expectedNear) => {
+  const getPosition = jest.fn().mockResolvedValue(CHICAGO);
+  const getTeeTimes = jest.fn(() => ({ courses: [] }));
+  await renderTab(getTeeTimes, { services: { locator: { getPosition } } });
+  getPosition.mockResolvedValue({ ...CHICAGO, lat: CHICAGO.lat + offset });
+  await setAppState('background');
+  await setAppState('active');
+  await flushRequests();
+  expect(getTeeTimes.mock.lastCall[0].params.near).toBe(expectedNear);
+});
+
+test('a club with a feed names its course that books direct', async () => {
+  const course = createCourse([createSlot('07:40')]);
+  const club = {
+    ...CHICAGO,
+    id: course.clubId,
+    name: course.clubName,
+    holes: 9,
+    courses: [{ id: 'short', name: 'Short' }],
+  };
+  await renderTab({ courses: [course] }, { directClubs: [club] });
+  expect(await screen.findByLabelText(/^Lakeside Links · Short, Books direct/)).toBeOnTheScreen();
+});
+
+test('a price limit in pounds does not show as the same amount in dollars', async () => {
+  const { store } = await renderTab({ courses: [createCourse([createSlot('07:40')])] });
+  const priceLimit = { maxPriceCents: 7000, currency: 'GBP' };
+  await act(async () => store.dispatch(teeTimesSlice.actions.searchChanged({ priceLimit })));
+  fireEvent.press(getButton('Up to £70'));
+  expect(screen.getByRole('radio', { name: 'Up to $70' })).not.toBeChecked();
 });
 
 test('Retry loads the times after a server error', async () => {

@@ -1,4 +1,4 @@
-import { type Coordinates, getTeeTimeResults, type TeeTimeArea } from '@marram/core';
+import { getTeeTimeResults, type TeeTimeArea } from '@marram/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -23,11 +23,6 @@ import { PlacePrompt } from './PlaceControls';
 import { ResultList, type ResultsProps } from './ResultList';
 import { ResultMap } from './ResultMap';
 import { SearchControls } from './SearchControls';
-
-/** To about 100 m, so that GPS jitter does not restart the search. */
-function roundPosition({ lat, lng }: Coordinates): Coordinates {
-  return { lat: Number(lat.toFixed(3)), lng: Number(lng.toFixed(3)) };
-}
 
 function Results({
   sheets,
@@ -106,9 +101,9 @@ export function TeeTimesScreen() {
   const { t } = useTranslation('teeTimes');
   const { place, radiusKm } = useTeeTimeSearch().search;
   const { status, position } = useDeviceLocation();
-  const center = place ?? position;
+  const near = place ?? position;
 
-  if (center) return <AreaSearch area={{ near: roundPosition(center), radiusKm }} />;
+  if (near) return <AreaSearch area={{ near, radiusKm }} />;
   return (
     <Screen isRoot title={t('title')}>
       <ScreenScrollView>
