@@ -155,6 +155,12 @@ describe('a golfer’s own tee set', () => {
     expect((await getCard(input.courseId)).teeSets).toEqual([]);
   });
 
+  test('answers an edit after its deletion with the code "deleted"', async () => {
+    const input = await addTeeSet();
+    await golfer.api.delete(`/tee-sets/${input.id}`);
+    expect((await golfer.api.put(`/tee-sets/${input.id}`, input)).body.error.code).toBe('deleted');
+  });
+
   test('cannot repeat the name of another of theirs', async () => {
     const input = { ...(await addTeeSet()), id: crypto.randomUUID(), name: 'yellow' };
     expect((await golfer.api.post('/tee-sets', input)).status).toBe(409);

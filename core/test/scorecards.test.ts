@@ -15,8 +15,8 @@ const getPars = ({ holes }) => holes.map((hole) => hole.par);
 const getIndexes = ({ holes }) => holes.map((hole) => hole.strokeIndex);
 
 function createTeeSet(overrides = {}) {
-  const unknownFigures = { rating: null, slope: null, par: null, lengths: null, pars: null };
-  return { id: 'white', name: 'White', gender: 'men', unit: 'yd', ...unknownFigures, ...overrides };
+  const unknownValues = { rating: null, slope: null, par: null, lengths: null, pars: null };
+  return { id: 'white', name: 'White', gender: 'men', unit: 'yd', ...unknownValues, ...overrides };
 }
 
 function createCard({
@@ -104,11 +104,41 @@ describe('a tee', () => {
     expect(buildTee({ rating: 68.4, slope: 120 }).rating).toBe(34.2);
   });
 
+  test('of a nine without pars that is rated for two loops has half that rating', () => {
+    expect(buildTee({ rating: 68.4, slope: 120 }, { par: null }).rating).toBe(34.2);
+  });
+
+  test('of a par-3 nine that is rated for two loops has half that rating', () => {
+    expect(buildTee({ rating: 49.6, slope: 80 }, { par: 3 }).rating).toBe(24.8);
+  });
+
+  test('of a nine with the par of two loops has half that par', () => {
+    expect(buildTee({ par: 72 }).par).toBe(36);
+  });
+
   test('of a nine is compared with half the preferred length', () => {
     const tees = [400, 330, 280].map((length) =>
       buildTee({ id: length, lengths: Array(9).fill(length) }),
     );
     expect(findTeeNearestLength(tees, 6000).id).toBe(330);
+  });
+});
+
+describe('a nine-hole tee on an 18-hole course', () => {
+  const teeSet = { rating: 33.1, slope: 110, par: 36, pars: Array(9).fill(4), lengths: Array(9).fill(300) };
+  const layout = buildCourseLayout(createCard({ holeCount: 18, teeSets: [teeSet] }));
+
+  test('has the par of all 18 holes', () => {
+    expect(layout.tees[0].par).toBe(72);
+  });
+
+  test.each([
+    ['front', 33.1],
+    ['back', null],
+    ['all', null],
+  ])('rates holes "%s" as %s', (holesPlayed, expected) => {
+    const card = buildRoundCard(layout, layout.tees[0], { holesPlayed, holeCount: null });
+    expect(card.rating).toBe(expected);
   });
 });
 

@@ -21,15 +21,17 @@ import {
   type RoundRow,
   updateRound,
 } from '../db/rounds';
-import { hasTombstone, insertTombstone } from '../db/tombstones';
+import { insertTombstone } from '../db/tombstones';
 import { runWithUserLock } from '../db/userLock';
 import { ConflictError, NotFoundError } from '../errors';
 import { recomputeHandicap } from './handicap';
 import { resolveRoundValues } from './roundValues';
+import { assertNotDeleted } from './tombstones';
 
 type RoundContext = Pick<AppContext, 'db' | 'getCurrentTime'>;
 
 const NOT_FOUND_MESSAGE = 'That round isn’t in your passport.';
+const DELETED_MESSAGE = 'This round was deleted.';
 const NO_SCORES = { holeScores: null, totalStrokes: null };
 const WHOLE_COURSE = {
   secondCourseId: null,
@@ -60,12 +62,6 @@ export async function getRoundsPage(
   return { rounds: pageRows.map(toRound), next };
 }
 
-async function assertNotDeleted(db: Queryable, userId: string, roundId: string): Promise<void> {
-  if (await hasTombstone(db, userId, roundId)) {
-    throw new ConflictError('This round was deleted.', 'deleted');
-  }
-}
-
 async function updatePassport(
   db: Queryable,
   userId: string,
@@ -83,7 +79,7 @@ export function logRound(context: RoundContext, userId: string, { id, ...fields 
   return runWithUserLock(context.db, userId, async (db) => {
     const existingRow = await findRound(db, userId, id);
     if (existingRow) return toRound(existingRow);
-    await assertNotDeleted(db, userId, id);
+    await assertNotDeleted(db, userId, id, DELETED_MESSAGE);
 
     const values = await resolveRoundValues(db, userId, input, { now });
     const position = await insertRound(db, userId, id, values);
@@ -114,7 +110,7 @@ export function editRound(
 ) {
   const now = context.getCurrentTime();
   return runWithUserLock(context.db, userId, async (db) => {
-    await assertNotDeleted(db, userId, roundId);
+    await assertNotDeleted(db, userId, roundId, DELETED_MESSAGE);
     const row = await findRound(db, userId, roundId);
     if (!row) throw new NotFoundError(NOT_FOUND_MESSAGE);
 

@@ -7,15 +7,17 @@ import {
   insertOwnTeeSet,
   updateOwnTeeSet,
 } from '../db/teeSets';
-import { hasTombstone, insertTombstone } from '../db/tombstones';
+import { insertTombstone } from '../db/tombstones';
 import { runWithUserLock } from '../db/userLock';
 import { ConflictError, ForbiddenError, InvalidInputError, NotFoundError } from '../errors';
 import { getScorecard } from './scorecards';
+import { assertNotDeleted } from './tombstones';
 
 const MAX_OWN_TEE_SETS_PER_COURSE = 20;
+const DELETED_MESSAGE = 'You deleted these tees.';
 const PUBLISHED_MESSAGE = 'These tees are published. Use “Report an error” to have them changed.';
 
-async function assertFitsCourse(db: Queryable, userId: string, teeSet: NewTeeSet): Promise<void> {
+async function validateAgainstCourse(db: Queryable, userId: string, teeSet: NewTeeSet): Promise<void> {
   const card = await getScorecard(db, teeSet.courseId, userId);
   const holeCount = getListedHoleCount(card);
   // A nine with a second set of tees has 18 holes on its card.
@@ -46,11 +48,9 @@ export function addTeeSet({ db, getCurrentTime }: AppContext, userId: string, in
   return runWithUserLock(db, userId, async (transaction) => {
     const existingTeeSet = await findVisibleTeeSet(transaction, userId, input.id);
     if (existingTeeSet) return existingTeeSet;
-    if (await hasTombstone(transaction, userId, input.id)) {
-      throw new ConflictError('You deleted these tees.', 'deleted');
-    }
+    await assertNotDeleted(transaction, userId, input.id, DELETED_MESSAGE);
 
-    await assertFitsCourse(transaction, userId, input);
+    await validateAgainstCourse(transaction, userId, input);
     const teeSet = await insertOwnTeeSet(transaction, userId, input, getCurrentTime());
     if (!teeSet) throw new ConflictError('That id is already in use.');
     return teeSet;
@@ -64,9 +64,10 @@ export function editTeeSet(
   input: TeeSetInput,
 ) {
   return runWithUserLock(db, userId, async (transaction) => {
+    await assertNotDeleted(transaction, userId, teeSetId, DELETED_MESSAGE);
     const { id, courseId } = await getOwnTeeSet(transaction, userId, teeSetId);
     const changedTeeSet = { ...input, id, courseId };
-    await assertFitsCourse(transaction, userId, changedTeeSet);
+    await validateAgainstCourse(transaction, userId, changedTeeSet);
     const teeSet = await updateOwnTeeSet(transaction, userId, changedTeeSet, getCurrentTime());
     if (!teeSet) throw new ForbiddenError(PUBLISHED_MESSAGE);
     return teeSet;

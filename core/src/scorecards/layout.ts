@@ -5,8 +5,10 @@ import type { Position } from '../geo';
 import { HOLES_PER_NINE, HOLES_PER_ROUND, sumHoleValues } from './holeValues';
 import type { CourseCard, TeeSet } from './schemas';
 
-// A nine rated this far above its par carries the rating for playing it twice.
-const TWO_LOOP_RATING_RATIO = 1.5;
+// The longest nine is rated about 41, and an 18 of par 3s about 48.
+const MAX_NINE_HOLE_RATING = 45;
+const MAX_NINE_HOLE_PAR = 45;
+const UNRATED = { rating: null, slope: null };
 
 export interface LayoutHole {
   courseId: string;
@@ -79,28 +81,42 @@ function getPar({ course }: CourseCard, holes: LayoutHole[]): number | null {
   return sumHoleValues(holes.map((hole) => hole.par)) ?? (isWholeCourse ? course.par : null);
 }
 
-function buildTee(card: CourseCard, teeSet: TeeSet): LayoutTee {
-  const { id, name, gender, rating, slope } = teeSet;
-  const holes = buildHoles(card, teeSet);
-  const par = sumHoleValues(teeSet.pars ?? []) ?? teeSet.par ?? getPar(card, holes);
-  const coversTwoLoops =
-    holes.length === HOLES_PER_NINE &&
-    rating !== null &&
-    par !== null &&
-    rating > par * TWO_LOOP_RATING_RATIO;
+function getTeePar(card: CourseCard, teeSet: TeeSet, holes: LayoutHole[]): number | null {
+  const ownPars = holes.map((_, index) => teeSet.pars?.[index] ?? null);
+  const par = sumHoleValues(ownPars) ?? teeSet.par ?? getPar(card, holes);
+  if (par === null) return null;
+  if (holes.length === HOLES_PER_NINE && par > MAX_NINE_HOLE_PAR) return Math.round(par / 2);
+  if (holes.length === HOLES_PER_ROUND && par <= MAX_NINE_HOLE_PAR) return getPar(card, holes);
+  return par;
+}
+
+/** The ratings of all `holes` and of each half. `teeSet.rating` can cover 9 holes or 18. */
+function getTeeRatings(teeSet: TeeSet, holes: LayoutHole[]) {
+  const { rating, slope } = teeSet;
+  const isNineHoleRating = rating !== null && rating <= MAX_NINE_HOLE_RATING;
+  if (holes.length === HOLES_PER_ROUND && isNineHoleRating) {
+    return {
+      ...UNRATED,
+      front: holes[0]?.printedLength ? { rating, slope } : UNRATED,
+      back: holes[HOLES_PER_NINE]?.printedLength ? { rating, slope } : UNRATED,
+    };
+  }
+
   const halfRating = rating && rating / 2;
+  const coversTwoLoops = holes.length === HOLES_PER_NINE && !isNineHoleRating;
   return {
-    id,
-    name,
-    gender,
     rating: coversTwoLoops ? halfRating : rating,
     slope,
-    par,
-    holes,
     front: { rating: teeSet.frontRating ?? halfRating, slope: teeSet.frontSlope ?? slope },
     back: { rating: teeSet.backRating ?? halfRating, slope: teeSet.backSlope ?? slope },
-    teeSets: [teeSet],
   };
+}
+
+function buildTee(card: CourseCard, teeSet: TeeSet): LayoutTee {
+  const { id, name, gender } = teeSet;
+  const holes = buildHoles(card, teeSet);
+  const par = getTeePar(card, teeSet, holes);
+  return { id, name, gender, par, holes, ...getTeeRatings(teeSet, holes), teeSets: [teeSet] };
 }
 
 export function buildCourseLayout(card: CourseCard): CourseLayout {

@@ -28,6 +28,12 @@ function editDriver(label, text) {
   fireEvent.press(getButton('Save'));
 }
 
+function moveDriverDown() {
+  fireEvent(getButton('Driver'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'moveDown' },
+  });
+}
+
 test('a queued create that the server already has is listed once', () => {
   const write = { method: 'POST', entityId: DRIVER.id, body: DRIVER };
   expect(applyQueuedWrites([DRIVER], [write])).toEqual([{ ...DRIVER, isPending: true }]);
@@ -43,9 +49,7 @@ test('the "Move down" screen reader action reorders the bag', async () => {
   expect(getButton('Driver').props.accessibilityActions).toEqual([
     { name: 'moveDown', label: 'Move down' },
   ]);
-  fireEvent(getButton('Driver'), 'accessibilityAction', {
-    nativeEvent: { actionName: 'moveDown' },
-  });
+  moveDriverDown();
 
   const movedRow = await screen.findByRole('button', { name: 'Driver · Pending sync' });
   expect(movedRow.props.accessibilityActions).toEqual([{ name: 'moveUp', label: 'Move up' }]);
@@ -73,6 +77,15 @@ test('a refused edit is kept as a draft with its reason and its text', async () 
     await screen.findByRole('button', { name: 'Driver · Not saved, Club not found' }),
   );
   await waitFor(() => expect(screen.getByLabelText('Brand')).toHaveDisplayValue('Dunlin'));
+});
+
+test('moving a club keeps the draft of its refused edit', async () => {
+  await renderBag({ [`PATCH /me/bag/${DRIVER.id}`]: createErrorReply(404, 'Club not found') });
+  editDriver('Brand', 'Dunlin');
+  await screen.findByRole('button', { name: /Not saved/ });
+  moveDriverDown();
+  await screen.findByRole('button', { name: 'Driver · Pending sync' });
+  expect(getButton(/Not saved/)).toBeOnTheScreen();
 });
 
 test('a loft that is not a number shows an error', async () => {

@@ -33,7 +33,8 @@ function applyWrite(entries: BagEntry[], { method, entityId, body }: QueuedWrite
 
 /** The bag as it will be when `writes` have synced. */
 export function applyQueuedWrites(clubs: BagEntry[], writes: QueuedWrite[]): BagEntry[] {
-  const pendingIds = new Set(writes.map((write) => write.entityId));
+  // A move's `preview` is the id of the moved club.
+  const pendingIds = new Set(writes.map((write) => write.preview ?? write.entityId));
   return writes
     .reduce(applyWrite, clubs)
     .map((entry) => ({ ...entry, isPending: pendingIds.has(entry.id) }));

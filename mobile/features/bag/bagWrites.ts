@@ -5,11 +5,14 @@ import type { BagEntry } from './bagEntries';
 
 export const BAG_ENTITY_TYPE = 'bagClub';
 
-function submitBagWrite(clubId: string, request: Pick<QueuedWrite, 'method' | 'url' | 'body'>) {
+// A write discards its entity's draft, so a move does not use the id of the moved club.
+const ORDER_ENTITY_ID = 'bagOrder';
+
+function submitBagWrite(entityId: string, request: Pick<QueuedWrite, 'method' | 'url' | 'body' | 'preview'>) {
   return submitWrite({
     ...request,
     entityType: BAG_ENTITY_TYPE,
-    entityId: clubId,
+    entityId,
     invalidatedTags: ['Bag'],
   });
 }
@@ -30,5 +33,5 @@ export function deleteClub(clubId: string) {
 export function moveClub(entries: BagEntry[], clubId: string, targetIndex: number) {
   const ids = entries.map((entry) => entry.id).filter((id) => id !== clubId);
   ids.splice(targetIndex, 0, clubId);
-  return submitBagWrite(clubId, { method: 'PUT', url: '/me/bag/order', body: { ids } });
+  return submitBagWrite(ORDER_ENTITY_ID, { method: 'PUT', url: '/me/bag/order', body: { ids }, preview: clubId });
 }

@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { createErrorReply } from '../../test/fakeApi';
 import { renderApp } from '../../test/renderApp';
 import {
   COURSE_ID,
@@ -20,13 +21,13 @@ async function openCard(card, { handicapIndex = null, rounds = [] } = {}) {
   await screen.findByText('Report an error');
 }
 
-const chooseOption = (name) => fireEvent.press(screen.getByRole('radio', { name }));
+const selectOption = (name) => fireEvent.press(screen.getByRole('radio', { name }));
 
 test('one tee shows par 66 for men and 72 for women', async () => {
   const mensTee = createTeeSet({ pars: Array(18).fill(4).fill(3, 12) });
   await openCard({ teeSets: [mensTee, createTeeSet({ id: createId(2), gender: 'women' })] });
   expect(screen.getByLabelText(/^Total, par 66,/)).toBeVisible();
-  chooseOption('Women');
+  selectOption('Women');
   expect(screen.getByLabelText(/^Total, par 72,/)).toBeVisible();
 });
 
@@ -38,7 +39,7 @@ test('"All tees" shows each par after the tees that it belongs to', async () => 
     pars: Array(18).fill(4).fill(3, 16),
   });
   await openCard({ teeSets: [createTeeSet(), yellowTee] });
-  chooseOption('All tees');
+  selectOption('All tees');
   expect(
     screen.getByLabelText(
       'Hole 18, Men, White 412 yards, par 4, stroke index 18, Yellow 220 yards, par 3, stroke index 18',
@@ -68,7 +69,7 @@ test('a plus player gives strokes back from the easiest hole', async () => {
 
 test('a woman gets no strokes from men’s ratings', async () => {
   await openCard({}, { handicapIndex: 12 });
-  chooseOption('Women');
+  selectOption('Women');
   expect(screen.getByText('Only men’s figures are known for this course.')).toBeVisible();
   expect(screen.queryAllByLabelText(/you get/)).toEqual([]);
 });
@@ -96,4 +97,22 @@ test('the tee form’s par follows the holes’ pars', async () => {
   fireEvent.press(screen.getByText('Add tees from the printed card'));
   fireEvent.changeText(await screen.findByLabelText('Par, hole 1'), '5');
   expect(screen.getByLabelText('Par')).toHaveDisplayValue('73');
+});
+
+test('a tee set that was deleted on another device is resent under a new id', async () => {
+  const teeSet = createTeeSet({ isOwn: true });
+  const postTeeSet = jest.fn(({ body }) => body);
+  await renderApp(`/tee-set?courseId=${COURSE_ID}&teeSetId=${teeSet.id}`, {
+    handlers: {
+      [`GET /courses/${COURSE_ID}/holes`]: createScorecard({ teeSets: [teeSet] }),
+      [`PUT /tee-sets/${teeSet.id}`]: createErrorReply(409, 'You deleted these tees.', 'deleted'),
+      'POST /tee-sets': postTeeSet,
+    },
+  });
+  fireEvent.press(await screen.findByLabelText('Save'));
+  await screen.findByText('You deleted these tees.');
+  fireEvent.press(screen.getByLabelText('Save'));
+
+  await waitFor(() => expect(postTeeSet).toHaveBeenCalled());
+  expect(postTeeSet.mock.calls[0][0].body.id).not.toBe(teeSet.id);
 });

@@ -9,21 +9,27 @@ import { teeSelected } from '../scorecardSlice';
 import { submitTeeSetWrite, useTeeSetDrafts } from '../teeSetWrites';
 
 /** Saves or deletes one of the golfer's tee sets, and then leaves the screen. */
-export function useTeeSetWriter({ course, teeSets }: CourseCard, teeSetId?: string) {
+export function useTeeSetWriter({ course, teeSets }: CourseCard, editedTeeSetId?: string) {
   const dispatch = useAppDispatch();
-  const [id] = useState(() => teeSetId ?? randomUUID());
+  const [teeSetId, setTeeSetId] = useState(() => editedTeeSetId ?? randomUUID());
   const [isFinished, setIsFinished] = useState(false);
-  const draft = useTeeSetDrafts().find(({ teeSet }) => teeSet.id === id);
-  const savedTeeSet = teeSets.find((teeSet) => teeSet.id === id);
+  const draft = useTeeSetDrafts().find(({ teeSet }) => teeSet.id === teeSetId);
+  const savedTeeSet = teeSets.find((teeSet) => teeSet.id === teeSetId);
 
   useEffect(() => {
     if (isFinished) goBack();
   }, [isFinished]);
 
   async function saveTeeSet(input: TeeSetInput): Promise<void> {
-    const method = savedTeeSet && draft?.method !== 'POST' ? 'PUT' : 'POST';
+    // The id of a tee set that was deleted on another device can never be used again.
+    const id = draft?.code === 'deleted' ? randomUUID() : teeSetId;
+    const isKnownToServer = id === savedTeeSet?.id && draft?.method !== 'POST';
     const body = { ...input, id, courseId: course.id };
-    const { status } = await dispatch(submitTeeSetWrite(method, id, body));
+    const outcome = dispatch(submitTeeSetWrite(isKnownToServer ? 'PUT' : 'POST', id, body));
+    if (id !== teeSetId) dispatch(draftDiscarded(teeSetId));
+    setTeeSetId(id);
+
+    const { status } = await outcome;
     if (status === 'refused') return;
     dispatch(teeSelected({ clubId: course.clubId, id, name: input.name }));
     dispatch(preferencesChanged({ gender: input.gender }));
@@ -31,8 +37,8 @@ export function useTeeSetWriter({ course, teeSets }: CourseCard, teeSetId?: stri
   }
 
   function deleteTeeSet(): void {
-    if (savedTeeSet?.isOwn) void dispatch(submitTeeSetWrite('DELETE', id));
-    else dispatch(draftDiscarded(id));
+    if (savedTeeSet?.isOwn) void dispatch(submitTeeSetWrite('DELETE', teeSetId));
+    else dispatch(draftDiscarded(teeSetId));
     setIsFinished(true);
   }
 
