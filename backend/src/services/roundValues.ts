@@ -1,6 +1,7 @@
 import {
   buildRoundCard,
   buildSelectedLayout,
+  getDateInZone,
   getTotalStrokesLimits,
   HOLES_PER_ROUND,
   type RoundCard,
@@ -8,7 +9,6 @@ import {
   type Scorecard,
   sumHoleValues,
 } from '@marram/core';
-import moment from 'moment-timezone';
 import type { Queryable } from '../db/database';
 import type { RoundValues } from '../db/rounds';
 import { InvalidInputError } from '../errors';
@@ -17,7 +17,7 @@ import { getScorecard } from './scorecards';
 /** A golfer who has travelled east is a day ahead of the course, so UTC's date is allowed too. */
 function assertNotInFuture(playedOn: string, timeZone: string, now: Date): void {
   const isInFuture = [timeZone, 'UTC'].every(
-    (zone) => playedOn > moment.tz(now, zone).format('YYYY-MM-DD'),
+    (zone) => playedOn > getDateInZone(now.getTime(), zone),
   );
   if (isInFuture) throw new InvalidInputError('A round can’t be dated in the future.');
 }
@@ -54,16 +54,16 @@ function getTotalStrokes(input: RoundInput, holeCount: number | null): number {
   return total;
 }
 
-/** Validates `input` against the course's card, or against `keptCard` in place of it. */
+/** Validates `input` against the course's card, or against `retainedCard` in place of it. */
 export async function resolveRoundValues(
   db: Queryable,
   userId: string,
   input: RoundInput,
-  { now, keptCard }: { now: Date; keptCard?: RoundCard },
+  { now, retainedCard }: { now: Date; retainedCard?: RoundCard },
 ): Promise<RoundValues> {
   const scorecard = await getScorecard(db, input.courseId, userId);
   assertNotInFuture(input.playedOn, scorecard.course.timeZone, now);
-  const card = keptCard ?? getPlayedCard(scorecard, input);
+  const card = retainedCard ?? getPlayedCard(scorecard, input);
   if (input.holeCount !== null && input.holeCount !== card.holeCount) {
     throw new InvalidInputError(`That card has ${card.holeCount} holes, not ${input.holeCount}.`);
   }

@@ -1,5 +1,5 @@
 import {
-  findKeptCard,
+  findRetainedCard,
   formatRoundCursor,
   listQualifyingBadges,
   type NewRound,
@@ -115,8 +115,8 @@ export function editRound(
     if (!row) throw new NotFoundError(NOT_FOUND_MESSAGE);
 
     const input = applyChanges(row, changes);
-    const keptCard = findKeptCard(row, input);
-    const values = await resolveRoundValues(db, userId, input, { now, keptCard });
+    const retainedCard = findRetainedCard(row, input);
+    const values = await resolveRoundValues(db, userId, input, { now, retainedCard });
     const position = await updateRound(db, roundId, values);
     const changedPositions = position.playedOn === row.playedOn ? [position] : [position, row];
     await updatePassport(db, userId, changedPositions, now);

@@ -39,10 +39,10 @@ function getTravelDurationMs(line: HoleLine): number {
 function getTravelCamera(line: HoleLine, fraction: number): MapCamera {
   const distance = line.lengthMeters * fraction;
   const getPointAt = (offset: number) => getPointAlongLine(line, distance + offset);
-  // The window narrows at both ends, so that the flight starts on the tee and ends on the green.
-  const window = Math.min(TURN_DISTANCE_METERS, distance, line.lengthMeters - distance);
+  // The radius falls to 0 at both ends, so that the flight starts on the tee and ends on the green.
+  const smoothingRadius = Math.min(TURN_DISTANCE_METERS, distance, line.lengthMeters - distance);
   return {
-    center: interpolateCoordinates(getPointAt(-window), getPointAt(window), 0.5),
+    center: interpolateCoordinates(getPointAt(-smoothingRadius), getPointAt(smoothingRadius), 0.5),
     zoom: interpolate(TEE_ZOOM, MAX_SATELLITE_ZOOM, fraction ** 3),
     heading: getBearing(getPointAt(-TURN_DISTANCE_METERS), getPointAt(TURN_DISTANCE_METERS)),
     pitch: FLIGHT_PITCH,

@@ -1,5 +1,5 @@
 import { type HoleValues, HOLES_PER_NINE, HOLES_PER_ROUND, rankStrokeIndexes } from '../scorecards';
-import { STANDARD_SLOPE, toHundredths, toTenths } from './tenths';
+import { normalizeNegativeZero, STANDARD_SLOPE, toHundredths, toTenths } from './tenths';
 
 export interface PlayingConditions {
   holeCount: number | null;
@@ -28,9 +28,9 @@ export function isRated(conditions: PlayingConditions): conditions is RatedCondi
 export function getCourseHandicap(handicapIndex: number, conditions: RatedConditions): number {
   const { holeCount, rating, slope, par } = conditions;
   const indexTenths = Math.round((toTenths(handicapIndex) * holeCount) / HOLES_PER_ROUND);
-  const ratingOverPar = toHundredths(rating) - toHundredths(par ?? rating);
-  const numerator = indexTenths * 10 * slope + ratingOverPar * STANDARD_SLOPE;
-  return Math.round(numerator / (STANDARD_SLOPE * 100)) + 0;
+  const hundredthsOverPar = toHundredths(rating) - toHundredths(par ?? rating);
+  const numerator = indexTenths * 10 * slope + hundredthsOverPar * STANDARD_SLOPE;
+  return normalizeNegativeZero(Math.round(numerator / (STANDARD_SLOPE * 100)));
 }
 
 /**

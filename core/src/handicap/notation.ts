@@ -1,4 +1,5 @@
 import { MAX_HANDICAP_INDEX } from './handicapIndex';
+import { normalizeNegativeZero } from './tenths';
 
 const MIN_TYPED_INDEX = -10;
 
@@ -16,6 +17,6 @@ export function formatCourseHandicap(courseHandicap: number): string {
 export function parseHandicapIndex(text: string): number | null {
   const notation = text.trim();
   if (!/^\+?\d{1,2}([.,]\d)?$/.test(notation)) return null;
-  const index = Number(notation.replace('+', '-').replace(',', '.')) + 0;
+  const index = normalizeNegativeZero(Number(notation.replace('+', '-').replace(',', '.')));
   return index >= MIN_TYPED_INDEX && index <= MAX_HANDICAP_INDEX ? index : null;
 }

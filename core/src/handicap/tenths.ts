@@ -12,7 +12,10 @@ export function toHundredths(value: number): number {
   return Math.round(value * 100);
 }
 
-/** Adding 0 turns -0 into 0. */
+export function normalizeNegativeZero(value: number): number {
+  return value === 0 ? 0 : value;
+}
+
 export function fromTenths(tenths: number): number {
-  return tenths / 10 + 0;
+  return normalizeNegativeZero(tenths / 10);
 }

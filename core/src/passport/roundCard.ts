@@ -54,7 +54,7 @@ export function buildRoundCard(
 }
 
 /** A round whose tee set was deleted keeps its own card through an edit of the same holes. */
-export function findKeptCard(
+export function findRetainedCard(
   round: Round,
   input: Pick<RoundInput, 'courseId' | 'secondCourseId' | 'teeSetId' | 'holesPlayed'>,
 ): RoundCard | undefined {

@@ -12,16 +12,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 import { Column, FormSheet, FormTextField, RadioChips, Row } from '../../components';
+import { parseNumberInput } from '../../lib/numberInput';
 import { useIsLargeText } from '../../lib/useIsLargeText';
 import { DeleteClubButton } from './DeleteClubButton';
 
-/** The decimal keypad has a comma in many locales. */
-function parseLoft(text: string): number | null {
-  return text === '' ? null : Number(text.replace(',', '.').replace(/°$/, ''));
-}
-
 const formSchema = bagClubFieldsSchema.extend({
-  loft: z.string().trim().transform(parseLoft).pipe(bagClubFieldsSchema.shape.loft),
+  loft: z
+    .string()
+    .transform((text) => parseNumberInput(text.replace(/°\s*$/, '')))
+    .pipe(bagClubFieldsSchema.shape.loft),
 });
 
 function ClubFields({

@@ -6,7 +6,7 @@ import { draftDiscarded } from '../../lib/queue';
 import { useAppDispatch } from '../../lib/store';
 import { BagClubSheet } from './BagClubSheet';
 import { formatClubTitle } from './bagLabels';
-import { addClub } from './bagWrites';
+import { addBagClub } from './bagWrites';
 import type { BagDraft } from './useBag';
 
 /** Saving adds the draft as a new club, because its id may belong to a deleted one. */
@@ -39,7 +39,7 @@ export function BagDraftRow({ draft }: { draft: BagDraft }) {
           title={t('bag.add')}
           initialFields={draft}
           onSave={(fields) => {
-            void dispatch(addClub(fields));
+            void dispatch(addBagClub(fields));
             discardDraft();
           }}
           onClose={() => setIsEditing(false)}

@@ -6,7 +6,7 @@ import { spacing } from '../../lib/theme';
 import { BagClubSheet } from './BagClubSheet';
 import type { BagEntry } from './bagEntries';
 import { BagRow } from './BagRow';
-import { deleteClub, editClub, moveClub } from './bagWrites';
+import { deleteBagClub, editBagClub, moveBagClub } from './bagWrites';
 
 interface BagListProps extends Pick<SortableGridProps<BagEntry>, 'scrollableRef'> {
   entries: BagEntry[];
@@ -33,11 +33,11 @@ export function BagList({ entries, scrollableRef }: BagListProps) {
             index={index}
             entryCount={entries.length}
             onPress={() => setEditedEntry(item)}
-            onMove={(targetIndex) => void dispatch(moveClub(entries, item.id, targetIndex))}
+            onMove={(targetIndex) => void dispatch(moveBagClub(entries, item.id, targetIndex))}
           />
         )}
         onDragEnd={({ key, fromIndex, toIndex }) => {
-          if (toIndex !== fromIndex) void dispatch(moveClub(entries, key, toIndex));
+          if (toIndex !== fromIndex) void dispatch(moveBagClub(entries, key, toIndex));
         }}
       />
       {editedEntry && (
@@ -45,11 +45,11 @@ export function BagList({ entries, scrollableRef }: BagListProps) {
           title={t('bag.edit')}
           initialFields={editedEntry}
           onSave={(fields) => {
-            void dispatch(editClub(editedEntry.id, fields));
+            void dispatch(editBagClub(editedEntry.id, fields));
             closeSheet();
           }}
           onDelete={() => {
-            void dispatch(deleteClub(editedEntry.id));
+            void dispatch(deleteBagClub(editedEntry.id));
             closeSheet();
           }}
           onClose={closeSheet}

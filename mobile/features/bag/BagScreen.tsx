@@ -17,7 +17,7 @@ import { spacing } from '../../lib/theme';
 import { BagClubSheet } from './BagClubSheet';
 import { BagDraftRow } from './BagDraftRow';
 import { BagList } from './BagList';
-import { addClub } from './bagWrites';
+import { addBagClub } from './bagWrites';
 import { useBag } from './useBag';
 
 const EMPTY_CLUB: BagClubFields = { type: 'driver', marking: '', brand: '', model: '', loft: null };
@@ -75,7 +75,7 @@ export function BagScreen() {
           title={t('bag.add')}
           initialFields={suggestNextClub(entries.at(-1))}
           onSave={(fields) => {
-            void dispatch(addClub(fields));
+            void dispatch(addBagClub(fields));
             setIsAdding(false);
           }}
           onClose={() => setIsAdding(false)}

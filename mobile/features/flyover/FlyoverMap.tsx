@@ -20,11 +20,11 @@ import { FlightPlayer } from './FlightPlayer';
 import { createHoleMarkers, createSiteMarker } from './markers';
 
 /** The part of the satellite view below the header. */
-const STAGE_HEIGHT = 196;
+const VIEWPORT_HEIGHT = 196;
 const HOLE_MARGIN = 36;
 const FRAMING_DURATION_MS = 700;
 
-interface FlyoverStageProps {
+interface FlyoverMapProps {
   header: ReactNode;
   label: string;
   center: Coordinates;
@@ -37,7 +37,7 @@ interface FlyoverStageProps {
   onNextHole: (() => void) | undefined;
 }
 
-export function FlyoverStage({
+export function FlyoverMap({
   header,
   label,
   center,
@@ -47,7 +47,7 @@ export function FlyoverStage({
   unmappedNotice,
   shouldAutoplay,
   onNextHole,
-}: FlyoverStageProps) {
+}: FlyoverMapProps) {
   const { t } = useTranslation('flyover');
   const { MapView } = useServices();
   const isMotionReduced = useReducedMotion();
@@ -56,7 +56,7 @@ export function FlyoverStage({
 
   function getOverview(size: Size): MapCamera {
     const margin = line ? HOLE_MARGIN : spacing.sm;
-    const top = size.height - STAGE_HEIGHT + margin;
+    const top = size.height - VIEWPORT_HEIGHT + margin;
     const padding = { top, right: margin, bottom: margin, left: margin };
     return line ? frameHole(line, size, padding) : frameSite(center, geometry, size, padding);
   }
@@ -97,7 +97,7 @@ export function FlyoverStage({
         />
       </View>
       {header}
-      <Row align="flex-end" justify="flex-end" style={styles.stage}>
+      <Row align="flex-end" justify="flex-end" style={styles.viewport}>
         {!line && <Banner message={unmappedNotice} style={styles.unmappedNotice} />}
         {line && overview && !isMotionReduced && (
           <FlightPlayer
@@ -126,7 +126,7 @@ export function FlyoverStage({
 const styles = StyleSheet.create({
   view: { overflow: 'hidden', backgroundColor: turfColors.woods },
   map: { pointerEvents: 'none' },
-  stage: { height: STAGE_HEIGHT, paddingHorizontal: spacing.xl, paddingBottom: spacing.lg },
+  viewport: { height: VIEWPORT_HEIGHT, paddingHorizontal: spacing.xl, paddingBottom: spacing.lg },
   unmappedNotice: { flex: 1 },
   unavailableNotice: { margin: spacing.xl },
 });

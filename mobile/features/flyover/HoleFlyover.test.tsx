@@ -31,7 +31,7 @@ const HOLES = [SHORT_HOLE, LONG_HOLE, null].map((points, index) => ({
   line: points?.map(({ lat, lng }) => [lng, lat]) ?? null,
 }));
 
-function CourseTop({ holes }) {
+function ControlledFlyover({ holes }) {
   const [holeNumber, setHoleNumber] = useState(1);
   return (
     <HoleFlyover
@@ -52,7 +52,7 @@ async function renderFlyover({ holes = HOLES, services = { MapView: NativeMapVie
     <Provider store={await createSignedInStore()}>
       <ServicesContext value={services}>
         <SafeAreaInsetsContext value={{ top: 47, right: 0, bottom: 34, left: 0 }}>
-          <CourseTop holes={holes} />
+          <ControlledFlyover holes={holes} />
         </SafeAreaInsetsContext>
       </ServicesContext>
     </Provider>,

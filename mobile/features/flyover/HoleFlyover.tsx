@@ -3,9 +3,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { joinFacts } from '../../lib/format';
-import { useCourseShapesQuery } from './endpoints';
+import { useCourseShapesQuery } from './flyoverApi';
 import { FlyoverHeader } from './FlyoverHeader';
-import { FlyoverStage } from './FlyoverStage';
+import { FlyoverMap } from './FlyoverMap';
 import { HoleTabs } from './HoleTabs';
 
 interface FlyoverHole {
@@ -54,7 +54,7 @@ export function HoleFlyover({
   const title = joinFacts([hole && t('hole', { holeNumber: hole.number }), courseName]);
   return (
     <View>
-      <FlyoverStage
+      <FlyoverMap
         header={<FlyoverHeader title={title} caption={caption} />}
         label={t('siteView', { name: courseName })}
         center={center}

@@ -4,7 +4,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { turfColors } from '../../lib/mapColors';
 import { useServices } from '../../lib/services';
 import { spacing } from '../../lib/theme';
-import { useCourseShapesQuery } from './endpoints';
+import { useCourseShapesQuery } from './flyoverApi';
 import { createSiteMarker } from './markers';
 
 const PADDING = { top: spacing.lg, right: spacing.lg, bottom: spacing.lg, left: spacing.lg };

@@ -1,3 +1,3 @@
-export { useCourseShapesQuery } from './endpoints';
+export { useCourseShapesQuery } from './flyoverApi';
 export { HoleFlyover } from './HoleFlyover';
 export { SiteSatelliteView, useHasSatelliteImagery } from './SiteSatelliteView';

@@ -12,7 +12,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 /** Long enough for the map to frame the hole, and for the user to see it whole. */
 const AUTOPLAY_DELAY_MS = 1600;
 
-export type PlaybackStatus = 'autoplaying' | 'playing' | 'paused' | 'finished';
+type PlaybackStatus = 'autoplaying' | 'playing' | 'paused' | 'finished';
 
 interface PlaybackOptions {
   durationMs: number;
@@ -21,7 +21,7 @@ interface PlaybackOptions {
   onFinish: () => void;
 }
 
-/** A flight's clock. `progress` runs from 0 to 1. */
+/** Animates `progress` from 0 to 1 over `durationMs`, and calls `onFrame` at each step. */
 export function usePlayback({ durationMs, shouldAutoplay, onFrame, onFinish }: PlaybackOptions) {
   const [status, setStatus] = useState<PlaybackStatus>(shouldAutoplay ? 'autoplaying' : 'paused');
   const progress = useSharedValue(0);

@@ -1,7 +1,7 @@
 import { type Round, roundSchema } from '@marram/core';
 import type { Draft, QueuedWrite } from '../../lib/queue';
 
-export const ROUND_ENTITY = 'round';
+export const ROUND_ENTITY_TYPE = 'round';
 
 export interface TimelineEntry {
   round: Round;

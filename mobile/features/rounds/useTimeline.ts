@@ -1,13 +1,13 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useDrafts, useQueuedWrites, useUnconfirmedWrites } from '../../lib/queue';
 import { useGetRoundQuery, useListRoundsInfiniteQuery } from './roundsApi';
-import { buildTimeline, ROUND_ENTITY, type TimelineEntry } from './timeline';
+import { buildTimeline, ROUND_ENTITY_TYPE, type TimelineEntry } from './timeline';
 
 export function useTimeline() {
   const query = useListRoundsInfiniteQuery();
-  const drafts = useDrafts(ROUND_ENTITY);
-  const queuedWrites = useQueuedWrites(ROUND_ENTITY);
-  const writes = useUnconfirmedWrites(ROUND_ENTITY, query.isFetching);
+  const drafts = useDrafts(ROUND_ENTITY_TYPE);
+  const queuedWrites = useQueuedWrites(ROUND_ENTITY_TYPE);
+  const writes = useUnconfirmedWrites(ROUND_ENTITY_TYPE, query.isFetching);
   const rounds = query.data?.pages.flatMap((page) => page.rounds) ?? [];
   return { query, entries: buildTimeline(rounds, { drafts, writes, queuedWrites }) };
 }

@@ -10,7 +10,7 @@ import { StyleSheet } from 'react-native';
 import { Row, Tile } from '../../components';
 import { formatInteger } from '../../lib/format';
 import { usePreferences } from '../../lib/preferences';
-import { describeRating, formatRating, UNKNOWN_FIGURE } from './format';
+import { describeRating, formatRating, UNKNOWN_VALUE_TEXT } from './format';
 import { findCourseHandicap, usePlayer } from './usePlayer';
 
 function NumberTile({ value, caption }: { value: number | null; caption: string }) {
@@ -33,7 +33,8 @@ function StrokesTile({ tee, onPress }: { tee: LayoutTee; onPress: () => void }) 
   if (player.handicapIndex === null) {
     return <Tile figure={t('tiles.addIndex')} caption={t('tiles.addIndexCaption')} {...props} />;
   }
-  const figure = courseHandicap === null ? UNKNOWN_FIGURE : formatCourseHandicap(courseHandicap);
+  const figure =
+    courseHandicap === null ? UNKNOWN_VALUE_TEXT : formatCourseHandicap(courseHandicap);
   const label =
     courseHandicap === null
       ? t('tiles.noStrokesLabel')

@@ -13,12 +13,14 @@ export function CourseScreen() {
     secondCourseId?: string;
   }>();
   const { query, scorecard } = useScorecard(id);
-  const [chosenNines, setChosenNines] = useState<CourseSelection | null>(null);
+  const [selectedNines, setSelectedNines] = useState<CourseSelection | null>(null);
   const wholeCourse = { courseId: scorecard?.course.id ?? id, secondCourseId: null };
-  const requested = chosenNines ?? { ...wholeCourse, secondCourseId };
+  const requestedSelection = selectedNines ?? { ...wholeCourse, secondCourseId };
   // A link can name a second nine that the club no longer lists.
   const selection =
-    scorecard && buildSelectedLayout(scorecard, requested) ? requested : wholeCourse;
+    scorecard && buildSelectedLayout(scorecard, requestedSelection)
+      ? requestedSelection
+      : wholeCourse;
   const layout = scorecard && buildSelectedLayout(scorecard, selection);
 
   if (!scorecard || !layout) {
@@ -35,7 +37,7 @@ export function CourseScreen() {
       scorecard={scorecard}
       layout={layout}
       selection={selection}
-      onChangeSelection={setChosenNines}
+      onChangeSelection={setSelectedNines}
     />
   );
 }

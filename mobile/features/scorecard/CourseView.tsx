@@ -67,7 +67,7 @@ export function CourseView({ scorecard, layout, selection, onChangeSelection }: 
   const { lengthUnit } = usePreferences();
   const player = usePlayer();
   const [holeNumber, setHoleNumber] = useState(1);
-  const [isAllTeesChosen, setIsAllTeesChosen] = useState(false);
+  const [isAllTeesSelected, setIsAllTeesSelected] = useState(false);
   const [isStrokesSheetOpen, setIsStrokesSheetOpen] = useState(false);
 
   const { course } = findCourseCard(scorecard, selection.courseId) ?? scorecard;
@@ -75,7 +75,7 @@ export function CourseView({ scorecard, layout, selection, onChangeSelection }: 
   const tees = playerTees.length > 0 ? playerTees : layout.tees;
   const tee = useDefaultTee(course.clubId, tees);
   const hasSeveralTees = layout.tees.length > 1;
-  const showsAllTees = isAllTeesChosen && hasSeveralTees;
+  const showsAllTees = isAllTeesSelected && hasSeveralTees;
   const { holes } = tee ?? layout;
   const hole = holes[holeNumber - 1] ?? holes[0];
   const holeSelection = { number: hole?.number ?? 1, onSelect: setHoleNumber };
@@ -83,7 +83,7 @@ export function CourseView({ scorecard, layout, selection, onChangeSelection }: 
   function selectTee({ id, name, gender }: LayoutTee): void {
     dispatch(teeSelected({ clubId: course.clubId, id, name }));
     if (gender !== tee?.gender) dispatch(preferencesChanged({ gender }));
-    setIsAllTeesChosen(false);
+    setIsAllTeesSelected(false);
     setIsStrokesSheetOpen(false);
   }
 
@@ -112,8 +112,8 @@ export function CourseView({ scorecard, layout, selection, onChangeSelection }: 
               tees={tees}
               selectedId={showsAllTees ? null : tee.id}
               lastChipLabel={hasSeveralTees ? t('allTees') : undefined}
-              onSelect={(chosenTee) =>
-                chosenTee ? selectTee(chosenTee) : setIsAllTeesChosen(true)
+              onSelect={(selectedTee) =>
+                selectedTee ? selectTee(selectedTee) : setIsAllTeesSelected(true)
               }
             />
           )}

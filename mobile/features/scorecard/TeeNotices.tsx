@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner, Button, Card, Column, Row, Text, TextButton } from '../../components';
 import { useQueuedWrites } from '../../lib/queue';
 import { AddTeesButtons } from './AddTeesButtons';
-import { TEE_SET_ENTITY, useTeeSetDrafts } from './teeSetWrites';
+import { TEE_SET_ENTITY_TYPE, useTeeSetDrafts } from './teeSetWrites';
 
 function openTeeSetForm({ id, courseId }: TeeSet): void {
   router.push({ pathname: '/tee-set', params: { courseId, teeSetId: id } });
@@ -30,7 +30,7 @@ export function MissingTeesCard({ layout }: { layout: CourseLayout }) {
 /** Renders nothing for a published tee. */
 export function OwnTeeNotices({ tee }: { tee: LayoutTee }) {
   const { t } = useTranslation('scorecard');
-  const queuedIds = useQueuedWrites(TEE_SET_ENTITY).map((write) => write.entityId);
+  const queuedIds = useQueuedWrites(TEE_SET_ENTITY_TYPE).map((write) => write.entityId);
   return tee.teeSets
     .filter((teeSet) => teeSet.isOwn)
     .map((teeSet) => (

@@ -15,7 +15,7 @@ interface TeePickerProps {
   onSelect: (tee: LayoutTee | null) => void;
 }
 
-/** Chips in the tees' colours. A star marks the tee nearest the length that the golfer likes. */
+/** Chips in the tees' colours. A star marks the tee nearest the preferred length. */
 export function TeePicker({ tees, lastChipLabel, selectedId, onSelect }: TeePickerProps) {
   const { t } = useTranslation('scorecard');
   const hasSeveralTees = tees.length > 1;

@@ -6,7 +6,13 @@ import { formatInteger, joinFacts } from '../../lib/format';
 import { usePreferences } from '../../lib/preferences';
 import { colors, MIN_TOUCH_SIZE, spacing } from '../../lib/theme';
 import { useIsLargeText } from '../../lib/useIsLargeText';
-import { describeRating, formatRating, formatTeeName, joinPhrases, UNKNOWN_FIGURE } from './format';
+import {
+  describeRating,
+  formatRating,
+  formatTeeName,
+  joinPhrases,
+  UNKNOWN_VALUE_TEXT,
+} from './format';
 import { TableFrame } from './table/CardTable';
 import { TeeSwatch } from './TeeSwatch';
 import { useNearestTee } from './useDefaultTee';
@@ -54,16 +60,16 @@ function TeeRow({ tee, isNearest, onPress }: TeeRowProps) {
       ) : (
         <>
           <Text variant="caption" style={styles.length}>
-            {length === null ? UNKNOWN_FIGURE : formatInteger(length)}
+            {length === null ? UNKNOWN_VALUE_TEXT : formatInteger(length)}
           </Text>
           <Text variant="caption" style={styles.count}>
-            {tee.par ?? UNKNOWN_FIGURE}
+            {tee.par ?? UNKNOWN_VALUE_TEXT}
           </Text>
           <Text variant="caption" style={styles.rating}>
             {formatRating(tee)}
           </Text>
           <Text variant="captionStrong" color="accent" style={styles.count}>
-            {strokes ?? UNKNOWN_FIGURE}
+            {strokes ?? UNKNOWN_VALUE_TEXT}
           </Text>
         </>
       )}

@@ -11,7 +11,7 @@ import moment from 'moment';
 import { formatQuantity, joinFacts } from '../../lib/format';
 import { i18n } from '../../lib/i18n';
 
-export const UNKNOWN_FIGURE = '–';
+export const UNKNOWN_VALUE_TEXT = '–';
 const NO_BREAK_SPACE = '\u00a0';
 
 const t = i18n.getFixedT(null, 'scorecard');
@@ -26,7 +26,7 @@ export function formatRating({ rating, slope }: TeeRating): string {
   if (rating === null && slope === null) return t('tiles.unrated');
   // Half of an 18-hole rating can end in 0.05.
   const ratingText = rating?.toFixed(2).replace(/0$/, '');
-  return [ratingText ?? UNKNOWN_FIGURE, '/', slope ?? UNKNOWN_FIGURE].join(NO_BREAK_SPACE);
+  return [ratingText ?? UNKNOWN_VALUE_TEXT, '/', slope ?? UNKNOWN_VALUE_TEXT].join(NO_BREAK_SPACE);
 }
 
 export function describeRating({ rating, slope }: TeeRating): string {

@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 
 export const scorecardStateSchema = z.object({
-  /** Stands in for the handicap index until rounds establish one. */
+  /** The fallback handicap index, until rounds establish one. */
   typedIndex: z.number().nullable(),
   /** For 18 holes. */
   preferredLengthYards: z.number().nullable(),

@@ -1,11 +1,11 @@
 import { type CourseCard, type NewTeeSet, newTeeSetSchema, type TeeSet } from '@marram/core';
 import { type QueuedWrite, submitWrite, useDrafts } from '../../lib/queue';
 
-export const TEE_SET_ENTITY = 'teeSet';
+export const TEE_SET_ENTITY_TYPE = 'teeSet';
 
 export function submitTeeSetWrite(method: 'POST' | 'PUT' | 'DELETE', id: string, body?: NewTeeSet) {
   return submitWrite({
-    entityType: TEE_SET_ENTITY,
+    entityType: TEE_SET_ENTITY_TYPE,
     entityId: id,
     method,
     url: method === 'POST' ? '/tee-sets' : `/tee-sets/${id}`,
@@ -46,7 +46,7 @@ export function applyTeeSetWrites<Card extends CourseCard>(
 
 /** The tee sets that the server refused. */
 export function useTeeSetDrafts() {
-  return useDrafts(TEE_SET_ENTITY).flatMap((draft) => {
+  return useDrafts(TEE_SET_ENTITY_TYPE).flatMap((draft) => {
     const teeSet = toTeeSet(draft);
     return teeSet ? { ...draft, teeSet } : [];
   });

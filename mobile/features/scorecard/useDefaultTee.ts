@@ -2,7 +2,7 @@ import { findTeeNearestLength, type LayoutTee } from '@marram/core';
 import { useSelector } from 'react-redux';
 import { selectScorecardState } from './scorecardSlice';
 
-/** The tee nearest the length that the golfer likes. Null until they have given one. */
+/** The tee nearest `preferredLengthYards`. Null while that is unset. */
 export function useNearestTee(tees: LayoutTee[]): LayoutTee | null {
   const { preferredLengthYards } = useSelector(selectScorecardState);
   return preferredLengthYards === null ? null : findTeeNearestLength(tees, preferredLengthYards);
@@ -12,10 +12,10 @@ export function useNearestTee(tees: LayoutTee[]): LayoutTee | null {
 export function useDefaultTee(clubId: string, tees: LayoutTee[]): LayoutTee | null {
   const { selectedTee } = useSelector(selectScorecardState);
   const nearestTee = useNearestTee(tees);
-  const chosenTee = selectedTee?.clubId === clubId ? selectedTee : null;
+  const teeAtClub = selectedTee?.clubId === clubId ? selectedTee : null;
   return (
-    tees.find(({ id }) => id === chosenTee?.id) ??
-    tees.find(({ name }) => name === chosenTee?.name) ??
+    tees.find(({ id }) => id === teeAtClub?.id) ??
+    tees.find(({ name }) => name === teeAtClub?.name) ??
     nearestTee ??
     tees[Math.floor((tees.length - 1) / 2)] ??
     null

@@ -9,7 +9,7 @@ interface Player {
   handicapIndex: number | null;
 }
 
-/** Who is holding the card. An established index outranks a typed one. */
+/** The server's handicap index takes precedence over `typedIndex`. */
 export function usePlayer(): Player {
   const { typedIndex } = useSelector(selectScorecardState);
   const { gender } = usePreferences();

@@ -10,7 +10,7 @@ import { type CourseIdentity, createCourseSetup, createSetup, getRoundSetup } fr
 function EditRoundScreen({ roundId }: { roundId: string }) {
   const { t } = useTranslation('passport');
   const { query, entry } = useTimelineEntry(roundId);
-  // Read once, so that a refetch cannot change or close the form under the golfer.
+  // Read once, so that a refetch cannot reset or unmount the form.
   const [round, setRound] = useState(entry?.round);
   if (entry && !round) setRound(entry.round);
 
@@ -24,7 +24,7 @@ function EditRoundScreen({ roundId }: { roundId: string }) {
   );
 }
 
-function ChooseCourseScreen() {
+function SelectCourseScreen() {
   const { t } = useTranslation('passport');
   const [course, setCourse] = useState<CourseIdentity | null>(null);
   if (course) return <RoundEditor initialSetup={createCourseSetup(course)} />;
@@ -50,5 +50,5 @@ export function LogRoundScreen() {
   }>();
   if (roundId) return <EditRoundScreen roundId={roundId} />;
   if (courseId) return <RoundEditor initialSetup={createSetup({ courseId, secondCourseId })} />;
-  return <ChooseCourseScreen />;
+  return <SelectCourseScreen />;
 }

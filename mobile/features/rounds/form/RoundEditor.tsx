@@ -38,7 +38,7 @@ import { ScoreKeypad } from './ScoreKeypad';
 import { SetupFields } from './SetupFields';
 import { useRoundWriter } from './useRoundWriter';
 
-const AS_EDIT = { shouldDirty: true };
+const MARK_DIRTY = { shouldDirty: true };
 
 interface RoundEditorProps {
   initialSetup: RoundSetup;
@@ -67,14 +67,14 @@ export function RoundEditor({ initialSetup, round }: RoundEditorProps) {
     name: ['playedOn', 'entryMode', 'holeScores'],
   });
 
-  const [chosenHoleNumber, setHoleNumber] = useState(1);
+  const [selectedHoleNumber, setHoleNumber] = useState(1);
   const firstHoleNumber = getFirstHoleNumber(played.holesPlayed);
   const playedScores = getPlayedScores(holeScores, played);
-  const isChosenHolePlayed = playedScores[chosenHoleNumber - firstHoleNumber] !== undefined;
-  const holeNumber = isChosenHolePlayed ? chosenHoleNumber : firstHoleNumber;
+  const isSelectedHolePlayed = playedScores[selectedHoleNumber - firstHoleNumber] !== undefined;
+  const holeNumber = isSelectedHolePlayed ? selectedHoleNumber : firstHoleNumber;
 
   function changeScores(scores: HoleValues): void {
-    setValue('holeScores', scores, AS_EDIT);
+    setValue('holeScores', scores, MARK_DIRTY);
     // Brings the card into view. At large text it is taller than the screen.
     if (!isLargeText) scrollViewRef.current?.scrollToEnd();
   }
@@ -122,7 +122,7 @@ export function RoundEditor({ initialSetup, round }: RoundEditorProps) {
           label={t('form.date')}
           value={playedOn}
           maxDate={getToday()}
-          onChange={(date) => setValue('playedOn', date, AS_EDIT)}
+          onChange={(date) => setValue('playedOn', date, MARK_DIRTY)}
         />
         <Section title={t('form.score')}>
           <RadioChips
@@ -132,7 +132,7 @@ export function RoundEditor({ initialSetup, round }: RoundEditorProps) {
               label: t(`form.entryModes.${value}`),
             }))}
             value={entryMode}
-            onChange={(value) => setValue('entryMode', value, AS_EDIT)}
+            onChange={(value) => setValue('entryMode', value, MARK_DIRTY)}
           />
           {entryMode === 'holes' ? (
             <CardTable

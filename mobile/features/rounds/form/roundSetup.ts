@@ -5,7 +5,7 @@ import {
   type CourseLayout,
   type CourseSelection,
   findCourseCard,
-  findKeptCard,
+  findRetainedCard,
   HOLES_PER_ROUND,
   type HolesPlayed,
   type Round,
@@ -57,14 +57,14 @@ export function getRoundSetup(round: Round): RoundSetup {
 }
 
 /** The tee matches by name too, because each nine of a club has its own tee sets. */
-function useChosenTee(clubId: string, layout: CourseLayout, choice: RoundSetup['tee']) {
+function useSelectedTee(clubId: string, layout: CourseLayout, selection: RoundSetup['tee']) {
   const preferences = usePreferences();
-  const teeById = layout.tees.find(({ id }) => id === choice?.id);
+  const teeById = layout.tees.find(({ id }) => id === selection?.id);
   const gender = teeById?.gender ?? preferences.gender;
   const tees = layout.tees.filter((tee) => tee.gender === gender);
   const defaultTee = useDefaultTee(clubId, tees);
-  const chosenTee = teeById ?? tees.find(({ name }) => name === choice?.name) ?? null;
-  return { gender, tees, tee: choice === undefined ? defaultTee : chosenTee };
+  const selectedTee = teeById ?? tees.find(({ name }) => name === selection?.name) ?? null;
+  return { gender, tees, tee: selection === undefined ? defaultTee : selectedTee };
 }
 
 /** Looks `setup` up on the course's card. `editedRound` is undefined for a new round. */
@@ -73,11 +73,11 @@ export function useResolvedSetup(setup: RoundSetup, editedRound?: Round) {
   const findCourse = (id: string | null) => scorecard && findCourseCard(scorecard, id)?.course;
   const course = findCourse(setup.courseId) ?? setup.course;
   const layout = (scorecard && buildSelectedLayout(scorecard, setup)) ?? EMPTY_LAYOUT;
-  const { gender, tees, tee } = useChosenTee(course?.clubId ?? '', layout, setup.tee);
+  const { gender, tees, tee } = useSelectedTee(course?.clubId ?? '', layout, setup.tee);
   const cardHoleCount = (tee ?? layout).holes.length;
 
   // Without the course's card, an edit leaves the round's tees and holes as they were.
-  const keptRound =
+  const retainedRound =
     !scorecard && editedRound?.courseId === setup.courseId ? editedRound : undefined;
   const holes = {
     courseId: setup.courseId,
@@ -87,7 +87,7 @@ export function useResolvedSetup(setup: RoundSetup, editedRound?: Round) {
     holesPlayed: cardHoleCount === HOLES_PER_ROUND ? setup.holesPlayed : 'all',
   };
   const card =
-    (editedRound && findKeptCard(editedRound, holes)) ??
+    (editedRound && findRetainedCard(editedRound, holes)) ??
     buildRoundCard(layout, tee, { ...holes, holeCount: setup.holeCount });
 
   return {
@@ -98,9 +98,9 @@ export function useResolvedSetup(setup: RoundSetup, editedRound?: Round) {
     gender,
     tees,
     cardHoleCount,
-    isLocked: keptRound !== undefined,
+    isLocked: retainedRound !== undefined,
     /** The fields of the round that do not depend on its date or score. */
-    played: keptRound ?? { ...holes, ...card },
+    played: retainedRound ?? { ...holes, ...card },
   };
 }
 export type ResolvedSetup = ReturnType<typeof useResolvedSetup>;

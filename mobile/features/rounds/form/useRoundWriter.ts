@@ -8,7 +8,7 @@ import { useUser } from '../../../lib/session';
 import { useAppDispatch } from '../../../lib/store';
 import { showSuccessToast } from '../../../lib/toast';
 import { submitRound } from '../roundWrites';
-import { ROUND_ENTITY } from '../timeline';
+import { ROUND_ENTITY_TYPE } from '../timeline';
 
 const UNSCORED = { adjustedGross: null, differential: null, handicapIndex: null };
 
@@ -19,7 +19,7 @@ export function useRoundWriter(editedRound?: Round) {
   const userId = useUser().id;
   const [roundId, setRoundId] = useState(() => editedRound?.id ?? randomUUID());
   const [isSaved, setIsSaved] = useState(false);
-  const draft = useDrafts(ROUND_ENTITY).find(({ entityId }) => entityId === roundId);
+  const draft = useDrafts(ROUND_ENTITY_TYPE).find(({ entityId }) => entityId === roundId);
 
   useEffect(() => {
     if (isSaved) router.dismissTo('/passport');

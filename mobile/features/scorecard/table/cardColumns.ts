@@ -1,6 +1,6 @@
 import { formatCourseHandicap, splitIntoBlocks, sumHoleValues } from '@marram/core';
 import { i18n } from '../../../lib/i18n';
-import { joinPhrases, UNKNOWN_FIGURE } from '../format';
+import { joinPhrases, UNKNOWN_VALUE_TEXT } from '../format';
 import type { CardRow } from './cardRows';
 
 export interface CardCell {
@@ -30,7 +30,7 @@ export function isSummable({ kind }: CardRow): boolean {
 }
 
 export function formatCell({ row, value }: CardCell): string {
-  if (value === null) return UNKNOWN_FIGURE;
+  if (value === null) return UNKNOWN_VALUE_TEXT;
   return row.kind === 'strokes' ? formatCourseHandicap(value) : String(value);
 }
 

@@ -2,8 +2,9 @@ import { sumKnownValues } from '@marram/core';
 import type { PropsWithChildren, Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { Row, Text } from '../../../components';
+import { parseNumberInput } from '../../../lib/numberInput';
 import { colors, fonts, MIN_TOUCH_SIZE, radius } from '../../../lib/theme';
-import { GRID_COLUMNS, type GridTexts, parseFigure } from './teeSetForm';
+import { GRID_COLUMNS, type GridTexts } from './teeSetForm';
 
 export function GridHeader({ holeTitle, titles }: { holeTitle: string; titles: string[] }) {
   return (
@@ -85,7 +86,7 @@ interface GridTotalRowProps {
 
 export function GridTotalRow({ title, texts, holeIndexes }: GridTotalRowProps) {
   const sumColumn = (columnTexts: string[]) =>
-    sumKnownValues(holeIndexes.map((index) => parseFigure(columnTexts[index] ?? '')));
+    sumKnownValues(holeIndexes.map((index) => parseNumberInput(columnTexts[index] ?? '')));
   return (
     <Row accessible gap="xs" style={styles.totalRow}>
       <Text variant="captionStrong" color="accent" style={styles.holeColumn}>

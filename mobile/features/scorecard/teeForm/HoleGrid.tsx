@@ -3,6 +3,7 @@ import { Fragment, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, type TextInput } from 'react-native';
 import { Column } from '../../../components';
+import { parseNumberInput } from '../../../lib/numberInput';
 import { useIsLargeText } from '../../../lib/useIsLargeText';
 import { GridHeader, GridHoleRow, GridInput, GridTotalRow } from './GridParts';
 import {
@@ -12,8 +13,7 @@ import {
   type GridColumn,
   type GridPosition,
   type GridTexts,
-  isFigureComplete,
-  parseFigure,
+  isInputComplete,
 } from './teeSetForm';
 
 interface HoleGridProps {
@@ -26,7 +26,7 @@ function getCellKey({ column, holeIndex }: GridPosition): string {
   return `${column}.${holeIndex}`;
 }
 
-/** A row of numeric fields for each hole. Focus moves on as soon as a figure is complete. */
+/** A row of numeric fields for each hole. Focus moves on as soon as a value is complete. */
 export function HoleGrid({ texts, unit, onChange }: HoleGridProps) {
   const { t } = useTranslation(['scorecard', 'common']);
   const isLargeText = useIsLargeText();
@@ -53,24 +53,23 @@ export function HoleGrid({ texts, unit, onChange }: HoleGridProps) {
       column,
       texts[column].map((text, index) => (index === holeIndex ? digits : text)),
     );
-    // Deleting the last digit of a longer figure must not move the focus.
+    // Deleting the last digit of a longer value must not move the focus.
     const isDeletion = texts[column][holeIndex]?.slice(0, -1) === digits;
-    if (!isDeletion && isFigureComplete(digits, column, holeIndexes.length))
-      focusNextCell(position);
+    if (!isDeletion && isInputComplete(digits, column, holeIndexes.length)) focusNextCell(position);
   }
 
-  /** A figure that is still being typed counts as empty, so the 1 of 13 is not a repeat. */
-  function getSettledValues(column: GridColumn): HoleValues {
+  /** A value that is still being typed counts as empty, so the 1 of 13 is not a repeat. */
+  function getCompletedValues(column: GridColumn): HoleValues {
     return texts[column].map((text, holeIndex) => {
       const isFocused = getCellKey({ column, holeIndex }) === focusedKey;
-      const isPartial = isFocused && !isFigureComplete(text, column, holeIndexes.length);
-      return isPartial ? null : parseFigure(text);
+      const isPartial = isFocused && !isInputComplete(text, column, holeIndexes.length);
+      return isPartial ? null : parseNumberInput(text);
     });
   }
 
   function getErrorMessage(position: GridPosition): string | undefined {
     const { column, holeIndex } = position;
-    const error = findCellError(getSettledValues(column), position);
+    const error = findCellError(getCompletedValues(column), position);
     if (!error) return undefined;
     const value = texts[column][holeIndex] ?? '';
     return t(`form.${error}`, { column: titles[column], value, ...TEE_SET_LIMITS[column] });

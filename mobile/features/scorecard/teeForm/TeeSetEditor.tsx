@@ -23,6 +23,7 @@ import {
   Text,
 } from '../../../components';
 import { formatInteger, formatQuantity, joinFacts } from '../../../lib/format';
+import { parseNumberInput } from '../../../lib/numberInput';
 import { usePreferences } from '../../../lib/preferences';
 import { showErrorToast } from '../../../lib/toast';
 import { GenderChips, HoleCountChips, UnitChips } from '../OptionChips';
@@ -33,11 +34,10 @@ import {
   getInitialTexts,
   GRID_COLUMNS,
   type GridColumn,
-  parseFigure,
 } from './teeSetForm';
 import { useTeeSetWriter } from './useTeeSetWriter';
 
-const AS_EDIT = { shouldDirty: true };
+const MARK_DIRTY = { shouldDirty: true };
 
 interface TeeSetEditorProps {
   title: string;
@@ -59,13 +59,13 @@ export function TeeSetEditor({ title, card, teeSetId }: TeeSetEditorProps) {
     name: ['gender', 'unit', 'lengths', 'pars', 'strokeIndexes'],
   });
   const gridTexts = { lengths, pars, strokeIndexes };
-  const totalLength = sumKnownValues(lengths.map(parseFigure));
+  const totalLength = sumKnownValues(lengths.map(parseNumberInput));
   const submitForm = handleSubmit(saveTeeSet, () => showErrorToast(t('form.checkFields')));
 
   function changeColumn(column: GridColumn, texts: string[]): void {
-    setValue(column, texts, AS_EDIT);
-    const totalPar = column === 'pars' && sumHoleValues(texts.map(parseFigure));
-    if (totalPar) setValue('par', String(totalPar), AS_EDIT);
+    setValue(column, texts, MARK_DIRTY);
+    const totalPar = column === 'pars' && sumHoleValues(texts.map(parseNumberInput));
+    if (totalPar) setValue('par', String(totalPar), MARK_DIRTY);
   }
 
   function changeHoleCount(holeCount: number): void {
@@ -105,8 +105,8 @@ export function TeeSetEditor({ title, card, teeSetId }: TeeSetEditorProps) {
           maxLength={TEE_SET_LIMITS.nameLength.max}
         />
         <Row wrap justify="space-between">
-          <GenderChips value={gender} onChange={(value) => setValue('gender', value, AS_EDIT)} />
-          <UnitChips value={unit} onChange={(value) => setValue('unit', value, AS_EDIT)} />
+          <GenderChips value={gender} onChange={(value) => setValue('gender', value, MARK_DIRTY)} />
+          <UnitChips value={unit} onChange={(value) => setValue('unit', value, MARK_DIRTY)} />
         </Row>
         {getListedHoleCount(card) === null && (
           <HoleCountChips value={lengths.length} onChange={changeHoleCount} />

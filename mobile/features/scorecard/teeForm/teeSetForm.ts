@@ -11,6 +11,7 @@ import {
   teeSetInputSchema,
 } from '@marram/core';
 import { z } from 'zod';
+import { parseNumberInput } from '../../../lib/numberInput';
 import type { Preferences } from '../../../lib/preferences';
 
 export const GRID_COLUMNS = ['lengths', 'pars', 'strokeIndexes'] as const;
@@ -38,18 +39,13 @@ const textsSchema = z.object({
 });
 export type TeeSetTexts = z.infer<typeof textsSchema>;
 
-/** Null for an empty field. Some keypads type a decimal comma. */
-export function parseFigure(text: string): number | null {
-  return text.trim() === '' ? null : Number(text.replace(',', '.'));
-}
-
-function formatFigure(value: number | null | undefined): string {
+function formatNumberInput(value: number | null | undefined): string {
   return value?.toString() ?? '';
 }
 
-/** Null when the figures equal the course's, so that the tee set follows corrections to those. */
+/** Null when the values equal the course's, so that the tee set follows corrections to those. */
 function parseOverrides(texts: string[], courseValues: HoleValues): HoleValues | null {
-  const values = texts.map(parseFigure);
+  const values = texts.map(parseNumberInput);
   return values.every((value, index) => value === (courseValues[index] ?? null)) ? null : values;
 }
 
@@ -59,17 +55,17 @@ export function createTeeSetFormSchema({ holes }: CourseCard) {
   return textsSchema
     .transform((texts): z.input<typeof teeSetInputSchema> => ({
       ...texts,
-      rating: parseFigure(texts.rating),
-      slope: parseFigure(texts.slope),
-      par: parseFigure(texts.par),
-      lengths: texts.lengths.map(parseFigure),
+      rating: parseNumberInput(texts.rating),
+      slope: parseNumberInput(texts.slope),
+      par: parseNumberInput(texts.par),
+      lengths: texts.lengths.map(parseNumberInput),
       pars: parseOverrides(texts.pars, coursePars),
       strokeIndexes: parseOverrides(texts.strokeIndexes, courseIndexes),
     }))
     .pipe(teeSetInputSchema);
 }
 
-/** The figures of `teeSet`, or for a new one what is known of the course's holes. */
+/** The values of `teeSet`, or for a new one what is known of the course's holes. */
 export function getInitialTexts(
   card: CourseCard,
   teeSet: TeeSet | undefined,
@@ -77,24 +73,24 @@ export function getInitialTexts(
 ): TeeSetTexts {
   const layout = buildCourseLayout(teeSet ? { ...card, teeSets: [teeSet] } : card);
   const gender = teeSet?.gender ?? preferences.gender;
-  const known = layout.tees.find((tee) => tee.gender === gender) ?? layout;
-  const holeCount = known.holes.length || HOLES_PER_ROUND;
-  const holes = Array.from({ length: holeCount }, (_, index) => known.holes[index]);
+  const template = layout.tees.find((tee) => tee.gender === gender) ?? layout;
+  const holeCount = template.holes.length || HOLES_PER_ROUND;
+  const holes = Array.from({ length: holeCount }, (_, index) => template.holes[index]);
   return {
     name: teeSet?.name ?? '',
     gender,
     unit: teeSet?.unit ?? card.teeSets[0]?.unit ?? preferences.lengthUnit,
     rating: teeSet?.rating?.toFixed(1) ?? '',
-    slope: formatFigure(teeSet?.slope),
-    par: formatFigure(known.par),
-    lengths: holes.map((_, index) => formatFigure(teeSet?.lengths?.[index])),
-    pars: holes.map((hole) => formatFigure(hole?.par)),
-    strokeIndexes: holes.map((hole) => formatFigure(hole?.strokeIndex)),
+    slope: formatNumberInput(teeSet?.slope),
+    par: formatNumberInput(template.par),
+    lengths: holes.map((_, index) => formatNumberInput(teeSet?.lengths?.[index])),
+    pars: holes.map((hole) => formatNumberInput(hole?.par)),
+    strokeIndexes: holes.map((hole) => formatNumberInput(hole?.strokeIndex)),
   };
 }
 
-/** True when one more digit would make the figure too large for its column. */
-export function isFigureComplete(text: string, column: GridColumn, holeCount: number): boolean {
+/** True when one more digit would make the value too large for its column. */
+export function isInputComplete(text: string, column: GridColumn, holeCount: number): boolean {
   const maxValues = {
     lengths: MAX_USUAL_LENGTH,
     pars: TEE_SET_LIMITS.pars.max,
