@@ -68,7 +68,7 @@ describe('date cells', () => {
     expect(parseDateCell(text)).toBe('2027-05-15');
   });
 
-  test('offers both readings of an ambiguous date', () => {
+  test('lists both interpretations of an ambiguous date', () => {
     expect(() => parseDateCell('05/06/2027')).toThrow('Write 5 Jun 2027 or 6 May 2027');
   });
 

@@ -27,17 +27,17 @@ function toDateWords(text: string): string {
     .trim();
 }
 
-/** Returns YYYY-MM-DD. "15/05/2027" has one reading and is accepted; "05/06/2027" is refused. */
+/** Returns YYYY-MM-DD. "15/05/2027" is unambiguous and accepted; "05/06/2027" is refused. */
 export function parseDateCell(text: string): string {
   const words = text.length <= MAX_DATE_LENGTH ? toDateWords(text) : '';
-  const readings = DATE_FORMATS.map((format) => moment.utc(words, format, 'en', true)).filter(
-    (reading) => reading.isValid() && reading.year() >= 1900,
+  const candidates = DATE_FORMATS.map((format) => moment.utc(words, format, 'en', true)).filter(
+    (candidate) => candidate.isValid() && candidate.year() >= 1900,
   );
-  const [date] = readings;
+  const [date] = candidates;
   if (!date) throw new CellError('is not a date such as 2027-05-15 or 15 May 2027');
-  const otherDate = readings.find((reading) => !reading.isSame(date));
+  const otherDate = candidates.find((candidate) => !candidate.isSame(date));
   if (otherDate) {
-    const choices = [date, otherDate].map((reading) => reading.format('D MMM YYYY'));
+    const choices = [date, otherDate].map((candidate) => candidate.format('D MMM YYYY'));
     throw new CellError(`is ambiguous. Write ${choices.join(' or ')}`);
   }
   return date.format('YYYY-MM-DD');

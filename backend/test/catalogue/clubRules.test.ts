@@ -182,7 +182,7 @@ describe('positions', () => {
     });
   });
 
-  test('a row far from its address joins its mapped namesake there', () => {
+  test('a row far from its address joins the mapped club of the same name there', () => {
     const { clubs } = buildCatalogue(
       formatOpenGolfApi([MISPLACED]),
       formatGeoJson([createOsmPoint({ name: HERON_CREEK, northKm: 305 })]),
@@ -190,7 +190,7 @@ describe('positions', () => {
     expect(clubs).toMatchObject([{ ...createPosition(305), source_codes: ['opengolfapi', 'osm'] }]);
   });
 
-  test('a row far from its address and without a namesake moves to its postcode', () => {
+  test('a row far from its address and without a mapped match moves to its postcode', () => {
     expect(buildCatalogue(formatOpenGolfApi([MISPLACED])).clubs).toMatchObject([
       createPosition(300),
     ]);
@@ -214,7 +214,7 @@ describe('details', () => {
     ).toMatchObject([expected]);
   });
 
-  test('a phone number that stands at two distant clubs is set aside', () => {
+  test('a phone number that two distant clubs share is set aside', () => {
     const phone = '620-555-0142';
     const rows = [
       { name: HERON_CREEK, phone },

@@ -63,7 +63,7 @@ describe('cards', () => {
     expect(card).toMatchObject({ pars: PARS, strokeIndexes: [] });
   });
 
-  test('a card at two distant courses stays only with the row that brought it', () => {
+  test('a card at two distant courses stays only with its original row', () => {
     const rows = [
       { name: HERON_CREEK },
       { name: 'Heron Hills Golf Club', osm_id: 7, northKm: 300 },
@@ -166,7 +166,7 @@ describe('rankings', () => {
     expect(findRankedName('Ploverfield', 'Ploverfield')).toBe('Ploverfield Country Club');
   });
 
-  test('a course that two entries claim goes to neither', () => {
+  test('neither of two entries that match one course is linked', () => {
     const { notes } = buildCatalogue(CLUBS, formatRankingCsv(['Ploverfield', 'Ploverfield CC']));
     expect(notes.map(({ reason }) => reason)).toEqual(Array(2).fill('Ranking entry not linked'));
   });

@@ -1,6 +1,14 @@
 import type { Position } from '@marram/core';
 import { sumValues } from '../collections';
-import { type Card, createNote, type HoleValues, type Listing, type Note, SOURCES } from '../model';
+import {
+  type Card,
+  createNote,
+  EMPTY_CARD,
+  type HoleValues,
+  type Listing,
+  type Note,
+  SOURCES,
+} from '../model';
 import {
   countKnown,
   fillGaps,
@@ -49,7 +57,7 @@ export function mergeCards(
   notes: Note[],
 ): Card {
   const ordered = listings.toSorted((a, b) => getCardOrder(a) - getCardOrder(b));
-  let card: Card = { pars: [], strokeIndexes: [] };
+  let card = EMPTY_CARD;
   for (const listing of ordered) {
     if (!listing.teeSet && !fitsHoleLines(listing.card, lines)) {
       notes.push(createNote('Card set aside: its pars do not fit the mapped holes', listing));

@@ -9,7 +9,7 @@ import type { ListingGroup, NamedListing } from './model';
 import { CLUB_RADIUS_KM } from './nameParts';
 
 const DUPLICATE_RADIUS_KM = 3;
-const SAME_SPOT_RADIUS_KM = 0.3;
+const SAME_POSITION_RADIUS_KM = 0.3;
 const MAX_PAR_DIFFERENCES = 2;
 
 // How far apart two sources can place a club whose names agree only this well.
@@ -54,7 +54,7 @@ class ClubSets {
   }
 }
 
-/** Nearby listings with related club names, the most convincing pairs first. */
+/** Nearby listings with related club names, the most similar pairs first. */
 function findPairs(listings: readonly NamedListing[]): Pair[] {
   const index = new SpatialIndex(listings);
   const pairs: Pair[] = [];
@@ -76,8 +76,9 @@ function isExactMatch({ a, b, distanceKm, similarity }: Pair): boolean {
   }
   if (similarity !== Similarity.same) return false;
   if (sharesContact(a, b) || isSameCard(a.card, b.card)) return true;
-  const isBare = ({ club }: NamedListing) => !/golf|club|\bcc\b/i.test(club.text);
-  const isSameKind = isCountryClub(a.club) === isCountryClub(b.club) || isBare(a) || isBare(b);
+  const lacksClubNoun = ({ club }: NamedListing) => !/golf|club|\bcc\b/i.test(club.text);
+  const isSameKind =
+    isCountryClub(a.club) === isCountryClub(b.club) || lacksClubNoun(a) || lacksClubNoun(b);
   return isSameKind && (distanceKm <= DUPLICATE_RADIUS_KM || Boolean(a.course ?? b.course));
 }
 
@@ -100,8 +101,8 @@ function hasOtherOwner(a: NamedListing, b: NamedListing): boolean {
   );
 }
 
-/** A source that lists both names, at two spots or with two cards, knows them as two clubs. */
-function areListedApart(
+/** A source that lists both names, at two positions or with two cards, knows them as two clubs. */
+function areListedSeparately(
   a: NamedListing,
   b: NamedListing,
   { similarity, distanceKm }: Pair,
@@ -110,7 +111,8 @@ function areListedApart(
   if (a.source === 'editor' || similarity === Similarity.sharedWord) return true;
   if (isSameCard(a.card, b.card) || (sharesContact(a, b) && (a.course ?? b.course))) return false;
   const { differentCount } = compareHoleValues(a.card.pars, b.card.pars);
-  const radiusKm = similarity === Similarity.same ? 2 * SAME_SPOT_RADIUS_KM : SAME_SPOT_RADIUS_KM;
+  const radiusKm =
+    similarity === Similarity.same ? 2 * SAME_POSITION_RADIUS_KM : SAME_POSITION_RADIUS_KM;
   return distanceKm > radiusKm || hasOtherContact(a, b) || differentCount > MAX_PAR_DIFFERENCES;
 }
 
@@ -120,7 +122,7 @@ export function groupByClub(listings: readonly NamedListing[]): ListingGroup[] {
   const pairs = findPairs(listings);
   for (const { a, b } of pairs.filter(isExactMatch)) sets.merge(a, b, hasOtherOwner);
   for (const pair of pairs.filter(isLooseMatch)) {
-    sets.merge(pair.a, pair.b, (a, b) => areListedApart(a, b, pair));
+    sets.merge(pair.a, pair.b, (a, b) => areListedSeparately(a, b, pair));
   }
   for (const [first, ...others] of groupBy(listings, ({ pinnedClubId }) => pinnedClubId).values()) {
     for (const other of others) sets.merge(first, other, () => false);

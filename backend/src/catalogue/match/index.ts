@@ -22,16 +22,18 @@ function mergeClub(listings: ListingGroup, notes: Note[]): Club {
 
 /** "Par 3 Course", or holes tagged "Black", when no rule found their club. */
 function lacksClub({ club, card, details, source }: NamedListing): boolean {
-  const isBare = source === 'osm' && card.pars.length === 0 && !details.website;
-  return !club.text || (isBare && isLayoutName(club.text) && !/golf (?!course)/i.test(club.text));
+  const hasNameOnly = source === 'osm' && card.pars.length === 0 && !details.website;
+  return (
+    !club.text || (hasNameOnly && isLayoutName(club.text) && !/golf (?!course)/i.test(club.text))
+  );
 }
 
 /** Turns listings, in order of precedence, into clubs and their courses. */
 export function matchListings(listings: readonly (Listing & Pins)[], notes: Note[]): Club[] {
-  const named = resolveNameParts(listings).filter((listing) => {
+  const namedListings = resolveNameParts(listings).filter((listing) => {
     if (!lacksClub(listing)) return true;
     notes.push(createNote('Row set aside: a course of no known club', listing));
     return false;
   });
-  return groupByClub(named).map((group) => mergeClub(group, notes));
+  return groupByClub(namedListings).map((group) => mergeClub(group, notes));
 }

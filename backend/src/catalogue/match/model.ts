@@ -26,7 +26,7 @@ export interface Course extends Coordinates {
   keys: string[];
   /** Empty for a nine that is known only as half of an 18. */
   listings: NamedListing[];
-  /** Null for a course that goes by its club's name. */
+  /** Null for a course that uses its club's name. */
   name: Name | null;
   card: Card;
   teeSets: TeeSet[];

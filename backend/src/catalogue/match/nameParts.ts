@@ -1,6 +1,6 @@
 import type { Listing } from '../model';
 import { compareNames, createName, isSameName, Similarity } from '../names/compare';
-import { tidyName } from '../names/spelling';
+import { cleanName } from '../names/spelling';
 import { isLayoutName, type NameSplit, splitName } from '../names/split';
 import { foldText, getSignificantWords } from '../names/words';
 import { getPhoneKey, getWebsiteHost } from '../normalize/contacts';
@@ -21,7 +21,7 @@ function splitByOperator({ name, operator }: Listing): NameSplit | null {
   const operatorWords = getSignificantWords(operator);
   if (getSignificantWords(name).some((word) => operatorWords.includes(word))) return null;
   const isCourseOfOperator = isLayoutName(name) || /\b(golf.*club|links|golfing)\b/i.test(operator);
-  const club = tidyName(operator).replace(/ (trust|management committee)$/i, '');
+  const club = cleanName(operator).replace(/ (trust|management committee)$/i, '');
   return isCourseOfOperator ? { club, course: name, isCertain: true } : null;
 }
 
@@ -64,12 +64,14 @@ function confirmsSplit(listing: NamedListing, neighbor: NamedListing): boolean {
 /** Decides which words of each name are the club's and which the course's. */
 export function resolveNameParts(listings: readonly (Listing & Pins)[]): NamedListing[] {
   const splits = listings.map(findSplit);
-  const named = listings.map((listing, index) => toNamedListing(listing, splits[index] ?? null));
-  const index = new SpatialIndex(named.filter(({ source }) => source !== 'database'));
+  const namedListings = listings.map((listing, index) =>
+    toNamedListing(listing, splits[index] ?? null),
+  );
+  const index = new SpatialIndex(namedListings.filter(({ source }) => source !== 'database'));
   const findNeighbors = (listing: NamedListing) =>
     index.findWithin(listing, CLUB_RADIUS_KM).filter((neighbor) => neighbor !== listing);
 
-  const unconfirmed = named.filter(
+  const unconfirmed = namedListings.filter(
     (listing, listingIndex) =>
       splits[listingIndex]?.isCertain === false &&
       !findNeighbors(listing).some((neighbor) => confirmsSplit(listing, neighbor)),
@@ -78,7 +80,7 @@ export function resolveNameParts(listings: readonly (Listing & Pins)[]): NamedLi
     Object.assign(listing, { club: listing.fullName, course: null });
 
   const pending = new Map(
-    named
+    namedListings
       .filter((listing) => isOpenData(listing) && !(listing.course && listing.name))
       .map((listing) => [listing, findNeighbors(listing)]),
   );
@@ -90,5 +92,5 @@ export function resolveNameParts(listings: readonly (Listing & Pins)[]): NamedLi
       pending.delete(listing);
     }
   }
-  return named;
+  return namedListings;
 }

@@ -13,7 +13,8 @@ interface Half {
   card: Card;
 }
 
-type Reading = [Half, Half];
+/** One way to divide an 18-hole course's name and card into two nines. */
+type NineSplit = [Half, Half];
 
 function createCard(holeCount: number, pars: Card['pars'], strokeIndexes: Card['pars']): Card {
   const par = countKnown(pars) === holeCount ? sumValues(pars) : undefined;
@@ -39,8 +40,8 @@ function getPairTokens(course: Course, courses: readonly Course[]): string[] {
   }
 }
 
-/** Every way to read "Coyote Run Eldorado" as two nines. */
-function listReadings(course: Course, courses: readonly Course[]): Reading[] {
+/** Every way to split "Coyote Run Eldorado" into two nines. */
+function listSplits(course: Course, courses: readonly Course[]): NineSplit[] {
   if ((course.card.holeCount ?? 18) !== 18 || course.sourceCodes.length === 0) return [];
   const tokens = getPairTokens(course, courses);
   const createHalf = (nameTokens: string[], start: number): Half => ({
@@ -66,45 +67,49 @@ function findRecurrences(half: Half, halves: readonly Half[]): Half[] {
   );
 }
 
-/** The readings whose names form a closed chain: Red White, White Blue, Blue Red. */
-function findChainedReadings(readings: Reading[], nines: readonly Half[]): Reading[] {
-  const halves = [...readings.flat(), ...nines];
-  const chained = readings.filter((reading) =>
-    reading.every((half) => findRecurrences(half, halves).length > 0),
+/** The splits whose names form a closed chain: Red White, White Blue, Blue Red. */
+function findChainedSplits(splits: NineSplit[], nines: readonly Half[]): NineSplit[] {
+  const halves = [...splits.flat(), ...nines];
+  const chained = splits.filter((split) =>
+    split.every((half) => findRecurrences(half, halves).length > 0),
   );
-  return chained.length === readings.length ? chained : findChainedReadings(chained, nines);
+  return chained.length === splits.length ? chained : findChainedSplits(chained, nines);
 }
 
 /** The courses that are two nines, as shown by their names or by a half that recurs with its pars. */
-function findPairs(courses: readonly Course[]): Reading[] {
-  const readings = courses.flatMap((course) => listReadings(course, courses));
+function findPairs(courses: readonly Course[]): NineSplit[] {
+  const splits = courses.flatMap((course) => listSplits(course, courses));
   const nines = courses.flatMap((course) =>
     course.name && course.card.holeCount === 9
       ? { course, name: course.name, card: course.card }
       : [],
   );
-  const halves = [...readings.flat(), ...nines];
-  const chainedReadings = findChainedReadings(readings, nines);
+  const halves = [...splits.flat(), ...nines];
+  const chainedSplits = findChainedSplits(splits, nines);
   const recursWithPars = (half: Half) =>
     findRecurrences(half, halves).some((other) => {
       const { equalCount, differentCount } = compareHoleValues(half.card.pars, other.card.pars);
       return equalCount >= MIN_EQUAL_PARS && differentCount === 0;
     });
-  // The reading that explains more of the name wins: "Fox Run" and "Elm" over "Fox" and "Run Elm".
-  const getScore = (reading: Reading) =>
+  // The split that explains more of the name wins: "Fox Run" and "Elm" over "Fox" and "Run Elm".
+  const getScore = (split: NineSplit) =>
     sumValues(
-      reading.map((half) =>
-        chainedReadings.includes(reading) || recursWithPars(half) ? half.name.text.length : 0,
+      split.map((half) =>
+        chainedSplits.includes(split) || recursWithPars(half) ? half.name.text.length : 0,
       ),
     );
 
-  const supportedReadings = readings.filter((reading) => getScore(reading) > 0);
-  return [...groupBy(supportedReadings, ([half]) => half.course).values()].flatMap((group) =>
+  const supportedSplits = splits.filter((split) => getScore(split) > 0);
+  return [...groupBy(supportedSplits, ([half]) => half.course).values()].flatMap((group) =>
     findBest(group, getScore).slice(0, 1),
   );
 }
 
-function createNine({ course, name }: Half, halves: readonly Half[], blank?: Course): Course {
+function createNine(
+  { course, name }: Half,
+  halves: readonly Half[],
+  cardlessNine?: Course,
+): Course {
   const cards = halves.map(({ card }) => card);
   const isConsistent = cards.every((a) => cards.every((b) => !hasConflict(a.pars, b.pars)));
   const usableCards = isConsistent ? cards : [];
@@ -116,8 +121,8 @@ function createNine({ course, name }: Half, halves: readonly Half[], blank?: Cou
   );
   const halfKeys = halves.flatMap((half) => half.course.keys.map((key) => `${key}:${name.key}`));
   return {
-    keys: [...halfKeys, ...(blank?.keys ?? [])],
-    listings: blank?.listings ?? [],
+    keys: [...halfKeys, ...(cardlessNine?.keys ?? [])],
+    listings: cardlessNine?.listings ?? [],
     name,
     lat: course.lat,
     lng: course.lng,
@@ -150,7 +155,7 @@ export function linkNines(courses: Course[], notes: Note[]): Course[] {
   const findHalves = (name: Name | null) =>
     halves.filter((half) => name && isSameName(name, half.name));
   // A course that has a nine's name and no card is that nine.
-  const blankNines = courses.filter(
+  const cardlessNines = courses.filter(
     ({ name, card }) => !card.holeCount && findHalves(name).length > 0,
   );
 
@@ -158,13 +163,13 @@ export function linkNines(courses: Course[], notes: Note[]): Course[] {
     const hasSameName = ({ name }: Course) => name && isSameName(name, half.name);
     const nine =
       nines.find(hasSameName) ??
-      createNine(half, findHalves(half.name), blankNines.find(hasSameName));
+      createNine(half, findHalves(half.name), cardlessNines.find(hasSameName));
     nines.push(nine);
     return nine;
   }
 
   const linkedCourses = courses
-    .filter((course) => !blankNines.includes(course))
+    .filter((course) => !cardlessNines.includes(course))
     .map((course): Course => {
       const pair = pairs.find(([half]) => half.course === course);
       if (!pair) return course;

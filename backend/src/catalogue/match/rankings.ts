@@ -157,7 +157,7 @@ function createCourseFinder(clubs: readonly Club[], gazetteer: Gazetteer) {
   };
 }
 
-/** Links each entry to the one course that fits it. A course that two entries claim goes to neither. */
+/** Links each entry to the one course that fits it. If two entries match one course, neither is linked. */
 export function matchRankings(
   rankings: readonly Ranking[],
   clubs: readonly Club[],
@@ -167,10 +167,10 @@ export function matchRankings(
   const findCourse = createCourseFinder(clubs, gazetteer);
   return rankings.map((ranking) => {
     const courses = ranking.entries.map(findCourse);
-    const claims = groupBy(courses, (course) => course);
+    const matchesByCourse = groupBy(courses, (course) => course);
     const entries = ranking.entries.map((entry, index) => {
       const course = courses[index];
-      if (course && claims.get(course)?.length === 1) return { ...entry, course };
+      if (course && matchesByCourse.get(course)?.length === 1) return { ...entry, course };
       const subject = `${ranking.publisher} ${ranking.name} ${ranking.year}, no. ${entry.rank}: ${entry.name}`;
       notes.push({ reason: 'Ranking entry not linked', subject });
       return { ...entry, course: null };

@@ -18,7 +18,7 @@ const PUNCTUATION_REPAIRS: [RegExp, string][] = [
 ];
 
 /** Removes marks that are no part of a name. */
-export function tidyName(text: string): string {
+export function cleanName(text: string): string {
   return text
     .replace(/[™®©]/g, '')
     .normalize('NFKC')
@@ -49,16 +49,16 @@ export function repairPunctuation(text: string): string {
 export function restoreSpelling(text: string, references: readonly string[]): string {
   const usableReferences = references.filter((reference) => /^\P{Ll}.*\p{Ll}/u.test(reference));
   const hasMarks = (spelling: string) => /[^\w\s.,()]|[a-z][A-Z]| and /.test(spelling);
-  const richerText = usableReferences.find(
+  const markedText = usableReferences.find(
     (reference) => hasMarks(reference) && getWording(reference) === getWording(text),
   );
-  if (richerText) return richerText;
+  if (markedText) return markedText;
 
-  const richerTokens = usableReferences
+  const markedTokens = usableReferences
     .flatMap((reference) => reference.split(' '))
     .filter(hasMarks);
   return text
     .split(' ')
-    .map((token) => richerTokens.find((richer) => foldText(richer) === foldText(token)) ?? token)
+    .map((token) => markedTokens.find((marked) => foldText(marked) === foldText(token)) ?? token)
     .join(' ');
 }

@@ -16,7 +16,7 @@ export const UNSPACED_CLUB_PATTERN =
 const AMENITY_PATTERN = /(?<=golf) (&|and) \w+(?= (club|resort))/i;
 
 /** Words that name a layout within a club, and never a club by themselves. */
-export const LAYOUT_WORDS = createWordSet(`
+const LAYOUT_WORDS = createWordSet(`
   north south east west upper lower old new front back main
   black red blue white green gold yellow silver
   championship executive regulation short academy par hole pitch putt loch kurzplatz`);

@@ -5,9 +5,9 @@ import { listEdges } from '../polygons';
 
 const MAX_HOLE_COUNT = 36;
 const STANDARD_HOLE_COUNTS = [9, 18];
-const MAX_PAR_3_METRES = 260;
-const MIN_METRES_PER_FULL_SHOT = 95;
-const MAX_MISFIT_COUNT = 2;
+const MAX_PAR_3_METERS = 260;
+const MIN_METERS_PER_FULL_SHOT = 95;
+const MAX_MISMATCH_COUNT = 2;
 
 export function countKnown(values: readonly unknown[]): number {
   return values.filter(isPresent).length;
@@ -79,7 +79,7 @@ function isPlausibleLength({ holeCount, par, lengthYards }: Card): boolean {
   );
 }
 
-function getLineMetres(line: readonly Position[]): number {
+function getLineLengthMeters(line: readonly Position[]): number {
   return (
     1000 *
     sumValues(
@@ -90,13 +90,13 @@ function getLineMetres(line: readonly Position[]): number {
 
 /** False if several holes are mapped far too long or too short for their pars. */
 export function fitsHoleLines({ pars }: Card, lines: HoleValues<Position[]>): boolean {
-  const misfits = lines.filter((line, index) => {
+  const mismatches = lines.filter((line, index) => {
     const par = pars[index];
     if (!line || !par) return false;
-    const metres = getLineMetres(line);
-    return par === 3 ? metres > MAX_PAR_3_METRES : metres < MIN_METRES_PER_FULL_SHOT * (par - 2);
+    const meters = getLineLengthMeters(line);
+    return par === 3 ? meters > MAX_PAR_3_METERS : meters < MIN_METERS_PER_FULL_SHOT * (par - 2);
   });
-  return misfits.length <= MAX_MISFIT_COUNT;
+  return mismatches.length <= MAX_MISMATCH_COUNT;
 }
 
 /** The listing's card without the parts that cannot be true. */
@@ -105,29 +105,31 @@ export function validateCard(listing: Listing, notes: Note[]): Card {
     ...listing.card,
     holeCount: listing.card.holeCount ?? inferHoleCount(listing.card),
   };
-  function setAside(reason: string, replacement: Partial<Card>) {
+  function rejectValues(reason: string, replacement: Partial<Card>) {
     notes.push(createNote(reason, listing));
     Object.assign(card, replacement);
   }
 
   const noHoles = { pars: [], strokeIndexes: [], holeCount: listing.card.holeCount };
   if (card.pars.some((par) => par !== null && (par < 3 || par > 7))) {
-    setAside('Card set aside: a par outside 3 to 7', { ...noHoles, par: undefined });
+    rejectValues('Card set aside: a par outside 3 to 7', { ...noHoles, par: undefined });
   } else if (card.par && countKnown(card.pars) > 0 && !findHoleCount(card.pars, card.par)) {
-    setAside('Card set aside: its pars do not add up to its total', noHoles);
+    rejectValues('Card set aside: its pars do not add up to its total', noHoles);
   }
   const maxIndex = Math.max(18, card.strokeIndexes.length);
   if (
     hasDuplicates(card.strokeIndexes) ||
     card.strokeIndexes.some((index) => (index ?? 0) > maxIndex)
   ) {
-    setAside('Stroke indexes set aside: repeated or out of range', { strokeIndexes: [] });
+    rejectValues('Stroke indexes set aside: repeated or out of range', { strokeIndexes: [] });
   }
   if (!isPlausibleLength(card)) {
-    setAside('Total length set aside: impossible for the par', { lengthYards: undefined });
+    rejectValues('Total length set aside: impossible for the par', { lengthYards: undefined });
   }
   if ((card.holeCount ?? 0) > MAX_HOLE_COUNT) {
-    setAside('Hole count set aside: over 36, so add each course by name', { holeCount: undefined });
+    rejectValues('Hole count set aside: over 36, so add each course by name', {
+      holeCount: undefined,
+    });
   }
   return card;
 }

@@ -1,8 +1,6 @@
 import { createRequire } from 'node:module';
 import { type Coordinates, type Position, toCoordinates } from '@marram/core';
-
 import { feature } from 'topojson-client';
-
 import { type Edge, isEnclosed, listEdges } from '../polygons';
 import { SpatialIndex } from '../spatialIndex';
 

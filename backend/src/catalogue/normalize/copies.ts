@@ -8,7 +8,7 @@ import { countKnown, isSameCard } from './cards';
 import { getPhoneKey, getWebsiteHost } from './contacts';
 
 // OpenGolfAPI attached cards, contacts and positions to its rows by similar names, so many of them
-// stand at several clubs.
+// are duplicated across clubs.
 
 const MAX_CLUB_SPAN_KM = 25;
 const MAX_COURSE_SPAN_KM = 1;
@@ -17,20 +17,20 @@ const MAX_COURSES_WITH_SAME_INDEXES = 8;
 
 interface CopyRule {
   reason: string;
-  /** Listings that share one of these values are twins. */
+  /** Listings that share one of these values are peers. */
   getValues(listing: Listing): (string | undefined)[];
-  isCopy(listing: Listing, twins: Listing[]): boolean;
+  isCopy(listing: Listing, peers: Listing[]): boolean;
   /** Null sets the whole listing aside. */
   repair(listing: Listing): Listing | null;
 }
 
-/** A row without an osm_id brought its own data, and keeps it against the rows that have one. */
-function canBeCopyOf(listing: Listing, twin: Listing): boolean {
-  return Boolean(listing.osmId) || !twin.osmId;
+/** A row without an osm_id has original data, so it is never a copy of a row that has one. */
+function canBeCopyOf(listing: Listing, peer: Listing): boolean {
+  return Boolean(listing.osmId) || !peer.osmId;
 }
 
-function isDistantOwner(listing: Listing, twin: Listing): boolean {
-  return canBeCopyOf(listing, twin) && getDistanceKm(listing, twin) > MAX_CLUB_SPAN_KM;
+function isDistantOriginal(listing: Listing, peer: Listing): boolean {
+  return canBeCopyOf(listing, peer) && getDistanceKm(listing, peer) > MAX_CLUB_SPAN_KM;
 }
 
 function hasOtherName(a: Listing, b: Listing): boolean {
@@ -60,13 +60,13 @@ const COPY_RULES: CopyRule[] = [
   {
     reason: 'Row set aside: it has the position and website of another club',
     getValues: ({ details }) => [getWebsiteHost(details.website)],
-    isCopy: (listing, twins) =>
-      twins.some(
-        (twin) =>
-          getDistanceKm(listing, twin) <= SAME_POINT_KM &&
-          hasOtherName(listing, twin) &&
-          !areBothCourses(listing, twin) &&
-          countNameWordsIn(getWebsiteHost(twin.details.website), twin) > 0,
+    isCopy: (listing, peers) =>
+      peers.some(
+        (peer) =>
+          getDistanceKm(listing, peer) <= SAME_POINT_KM &&
+          hasOtherName(listing, peer) &&
+          !areBothCourses(listing, peer) &&
+          countNameWordsIn(getWebsiteHost(peer.details.website), peer) > 0,
       ) && countNameWordsIn(listing.details.website, listing) === 0,
     repair: () => null,
   },
@@ -74,38 +74,38 @@ const COPY_RULES: CopyRule[] = [
     reason: 'Stroke indexes set aside: a placeholder that many courses have',
     getValues: ({ card }) =>
       countKnown(card.strokeIndexes) >= 9 ? [card.strokeIndexes.join()] : [],
-    isCopy: (_, twins) =>
-      new Set(twins.map(({ card }) => card.pars.join())).size > MAX_COURSES_WITH_SAME_INDEXES,
+    isCopy: (_, peers) =>
+      new Set(peers.map(({ card }) => card.pars.join())).size > MAX_COURSES_WITH_SAME_INDEXES,
     repair: (listing) => ({ ...listing, card: { ...listing.card, strokeIndexes: [] } }),
   },
   {
     reason: 'Card set aside: another course has the same one',
-    // One value for each complete nine, so that a card with a gap still meets its copies.
+    // One value for each complete nine, so that a card with a gap still matches its copies.
     getValues: ({ card: { pars, strokeIndexes } }) =>
       [0, 9]
         .map((start) => [...pars.slice(start, start + 9), ...strokeIndexes.slice(start, start + 9)])
         .filter((values) => countKnown(values) === 18)
         .map((values) => values.join()),
-    isCopy: (listing, twins) =>
-      twins.some(
-        (twin) =>
-          canBeCopyOf(listing, twin) &&
-          isSameCard(listing.card, twin.card) &&
-          isOtherCourse(listing, twin),
+    isCopy: (listing, peers) =>
+      peers.some(
+        (peer) =>
+          canBeCopyOf(listing, peer) &&
+          isSameCard(listing.card, peer.card) &&
+          isOtherCourse(listing, peer),
       ),
     repair: (listing) => ({ ...listing, card: EMPTY_CARD }),
   },
   {
     reason: 'Phone number set aside: a distant club has the same one',
     getValues: ({ details }) => [getPhoneKey(details.phone)],
-    isCopy: (listing, twins) => twins.some((twin) => isDistantOwner(listing, twin)),
+    isCopy: (listing, peers) => peers.some((peer) => isDistantOriginal(listing, peer)),
     repair: (listing) => ({ ...listing, details: { ...listing.details, phone: undefined } }),
   },
   {
     reason: 'Website set aside: a distant club has the same one',
     getValues: ({ details }) => [details.website],
-    isCopy: (listing, twins) =>
-      twins.some((twin) => isDistantOwner(listing, twin)) &&
+    isCopy: (listing, peers) =>
+      peers.some((peer) => isDistantOriginal(listing, peer)) &&
       countNameWordsIn(listing.details.website, listing) === 0,
     repair: (listing) => ({ ...listing, details: { ...listing.details, website: undefined } }),
   },
@@ -119,7 +119,7 @@ function applyRule(listings: Listing[], rule: CopyRule, notes: Note[]): Listing[
     [...groupBy(entries, ({ value }) => value).values()]
       .filter((group) => group.length > 1)
       .map((group) => group.map(({ listing }) => listing))
-      .flatMap((twins) => twins.filter((listing) => rule.isCopy(listing, twins))),
+      .flatMap((peers) => peers.filter((listing) => rule.isCopy(listing, peers))),
   );
   for (const listing of copies) notes.push(createNote(rule.reason, listing));
   return listings.flatMap((listing) =>

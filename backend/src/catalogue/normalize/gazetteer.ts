@@ -11,7 +11,7 @@ const SEARCH_RADII_KM = [6, 20, 60, 300];
 const MIN_NEIGHBOR_COUNT = 3;
 const MAX_TOWN_DISTANCE_KM = 60;
 const VILLAGE_POPULATION = 300;
-const ABROAD_WEIGHT = 0.2;
+const OTHER_COUNTRY_WEIGHT = 0.2;
 
 interface Address {
   town?: string;
@@ -61,7 +61,7 @@ export class Gazetteer {
   }
 
   /** A source's address counts only as far as it agrees with the position. */
-  locate(position: Coordinates, address: Address): Locality & { timeZone: string } {
+  getLocality(position: Coordinates, address: Address): Locality & { timeZone: string } {
     const nearbyPlaces = this.findNearby(position);
     const place =
       this.findStatedPlace(position, address) ?? this.selectTown(position, nearbyPlaces, address);
@@ -93,13 +93,13 @@ export class Gazetteer {
 
   /** The nearest town, where a town of 100,000 counts as half as far away as a village. */
   private selectTown(position: Coordinates, nearbyPlaces: Place[], { country }: Address) {
-    const isAbroad = (place: Place) => country !== undefined && place.country !== country;
-    const places = nearbyPlaces.every(isAbroad)
+    const isInOtherCountry = (place: Place) => country !== undefined && place.country !== country;
+    const places = nearbyPlaces.every(isInOtherCountry)
       ? [...nearbyPlaces, ...this.index.findWithin(position, TOWN_RADIUS_KM)]
       : nearbyPlaces;
     const getWeight = (place: Place) =>
       Math.log10(Math.max(place.population, VILLAGE_POPULATION)) *
-      (isAbroad(place) ? ABROAD_WEIGHT : 1);
+      (isInOtherCountry(place) ? OTHER_COUNTRY_WEIGHT : 1);
     return findBest(places, (place) => -getDistanceKm(position, place) / getWeight(place))[0];
   }
 

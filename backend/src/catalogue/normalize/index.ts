@@ -1,5 +1,5 @@
 import { createNote, type Listing, type Note, type SourceData, SOURCES } from '../model';
-import { repairCapitalization, repairPunctuation, tidyName } from '../names/spelling';
+import { repairCapitalization, repairPunctuation, cleanName } from '../names/spelling';
 import { splitCourseList } from '../names/split';
 import { validateCard } from './cards';
 import { getStreetAddress, normalizeUrl } from './contacts';
@@ -36,7 +36,7 @@ function cleanOpenData(listing: Listing, notes: Note[]): Listing[] {
     source === 'opengolfapi' ? repairCapitalization(repairPunctuation(listing.name)) : listing.name;
   const cleaned = {
     ...listing,
-    name: removeDescriptiveSuffix(tidyName(name)),
+    name: removeDescriptiveSuffix(cleanName(name)),
     details: {
       ...details,
       address: getStreetAddress(details.address),
@@ -49,7 +49,7 @@ function cleanOpenData(listing: Listing, notes: Note[]): Listing[] {
   return [];
 }
 
-/** The believable listings, in order of precedence. An editor's text is kept as typed. */
+/** The valid listings, in order of precedence. An editor's text is kept as typed. */
 export function normalizeListings(data: SourceData, gazetteer: Gazetteer, notes: Note[]) {
   const joined = joinReleases(data.listing).sort(compareByPrecedence);
   const cleaned = attachShapes(attachHoles(joined, data.hole, notes), data.shape)

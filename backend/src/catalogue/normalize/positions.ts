@@ -39,12 +39,12 @@ export function correctPositions(listings: Listing[], gazetteer: Gazetteer, note
     const element = mappedByOsmId.get(listing.osmId ?? 0)?.[0];
     const postcode = findDistantPostcode(listing);
     if (!element && !postcode) return listing;
-    const namesakes = mappedByName.get(createName(listing.name).key) ?? [];
-    if (findNearest(namesakes, listing, SAME_SITE_RADIUS_KM)) return listing;
+    const sameNameListings = mappedByName.get(createName(listing.name).key) ?? [];
+    if (findNearest(sameNameListings, listing, SAME_SITE_RADIUS_KM)) return listing;
 
     const mapped =
-      namesakes.find((namesake) => namesake === element) ??
-      (postcode && findNearest(namesakes, postcode, TOWN_RADIUS_KM));
+      sameNameListings.find((candidate) => candidate === element) ??
+      (postcode && findNearest(sameNameListings, postcode, TOWN_RADIUS_KM));
     if (mapped) {
       notes.push(createNote('Position corrected from OpenStreetMap', listing));
       const moved = { ...listing, lat: mapped.lat, lng: mapped.lng };

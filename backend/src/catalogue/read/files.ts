@@ -31,14 +31,14 @@ const CSV_FORMATS = [
   { columns: RANKING_COLUMNS, read: readRankingCsv },
 ];
 
-function toRefusal(error: unknown): never {
+function throwReadError(error: unknown): never {
   throw new RefusedFileError(`Cannot be read (${(error as Error).message}).`);
 }
 
 /** `path` itself, or the data files below it in name order. Throws a RefusedFileError. */
 export async function listSourceFiles(path: string): Promise<string[]> {
-  if (!(await stat(path).catch(toRefusal)).isDirectory()) return [path];
-  const names = (await readdir(path, { recursive: true }).catch(toRefusal)).filter(
+  if (!(await stat(path).catch(throwReadError)).isDirectory()) return [path];
+  const names = (await readdir(path, { recursive: true }).catch(throwReadError)).filter(
     (name) => DATA_FILE_PATTERN.test(name) && !IGNORED_PATH_PATTERN.test(name),
   );
   if (names.length === 0) throw new RefusedFileError('The directory has no data files.');
@@ -76,5 +76,5 @@ export function readSourceText(text: string): FileContent {
 }
 
 export async function readSourceFile(path: string): Promise<FileContent> {
-  return readSourceText(await readText(path).catch(toRefusal));
+  return readSourceText(await readText(path).catch(throwReadError));
 }

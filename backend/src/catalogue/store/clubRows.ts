@@ -44,7 +44,7 @@ export function toClubRow(
 ): TableRow<'clubs'> {
   const listings = sortByRelevance(club);
   const details = mergeDetails(listings.map((listing) => listing.details));
-  const locality = gazetteer.locate(
+  const locality = gazetteer.getLocality(
     club,
     listings.find(({ town }) => town) ?? listings.find(({ country }) => country) ?? {},
   );

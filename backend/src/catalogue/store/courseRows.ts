@@ -9,7 +9,7 @@ import { countKnown, fillGaps } from '../normalize/cards';
 import type { RowIds } from './ids';
 
 /** "Eighteen Hole at Cherry Hills Country Club" is simply Cherry Hills Country Club. */
-function goesByClubName(name: Name, { name: clubName, courses }: Club): boolean {
+function usesClubName(name: Name, { name: clubName, courses }: Club): boolean {
   if (!/golf|club|resort/i.test(clubName)) return false;
   if (courses.length === 1) return isMainCourseName(name) || isSameName(name, createName(clubName));
   const mainCourses = courses.filter((course) => !course.name || isMainCourseName(course.name));
@@ -19,7 +19,7 @@ function goesByClubName(name: Name, { name: clubName, courses }: Club): boolean 
 /** "Old Course" and "New Course", or "North" and "South", but no mix of the two forms in one club. */
 function formatCourseName({ name, sourceCodes }: Course, club: Club): string {
   if (name && sourceCodes.includes('editor')) return name.text;
-  if (!name || goesByClubName(name, club)) return club.name;
+  if (!name || usesClubName(name, club)) return club.name;
   const keepsSuffix = club.courses.every(
     (course) => !course.name || hasCourseSuffix(course.name.text),
   );

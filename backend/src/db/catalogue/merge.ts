@@ -48,7 +48,7 @@ function createStatements(name: TableName) {
     // The planner expects few rows to pass isEqual and picks nested loops, which need the index.
     indexIncoming: sql`ALTER TABLE ${incoming} ADD PRIMARY KEY (${keys}); ANALYZE ${incoming} (${keys})`,
     // A row that an editor inserted counts as changed from a blank one, so its gaps get filled.
-    adopt: sql`
+    insertBlankPrevious: sql`
       INSERT INTO imported.${table} (${keys})
       SELECT ${keys} FROM ${incoming} AS incoming
       WHERE EXISTS (SELECT FROM ${table} AS live WHERE ${hasSameKey('live', 'incoming')} AND ${liveCondition})
@@ -70,12 +70,12 @@ function createStatements(name: TableName) {
       WHERE ${hasSameKey('live', 'previous')} AND ${liveCondition} AND ${isEqual('live', 'previous')}
         AND NOT EXISTS (SELECT FROM ${incoming} AS incoming WHERE ${hasSameKey('previous', 'incoming')})
         AND ${removalCondition}`,
-    forgetPrevious: sql`
+    deleteStalePrevious: sql`
       DELETE FROM imported.${table} AS previous WHERE NOT EXISTS (
         SELECT FROM ${incoming} AS incoming
         WHERE ${hasSameKey('previous', 'incoming')} AND ${isEqual('previous', 'incoming')})`,
     // EXCEPT reads the table once. NOT EXISTS can be planned to rescan it for each inserted row.
-    rememberIncoming: sql`
+    saveIncomingAsPrevious: sql`
       INSERT INTO imported.${table} TABLE ${incoming} EXCEPT TABLE imported.${table}`,
   };
 }
@@ -94,7 +94,11 @@ export async function mergeCatalogueRows(
     const { prepareStatements = [] }: TableDefinition = TABLES[name];
     await execute(statements.createIncoming);
     await executeInBatches(transaction, rows[name], statements.fillIncoming);
-    for (const statement of [statements.indexIncoming, ...prepareStatements, statements.adopt])
+    for (const statement of [
+      statements.indexIncoming,
+      ...prepareStatements,
+      statements.insertBlankPrevious,
+    ])
       await execute(statement);
     const added = await execute(statements.insert);
     const updated = await execute(statements.update);
@@ -105,14 +109,14 @@ export async function mergeCatalogueRows(
       keptAsEdited: await execute(statements.selectEdited),
     };
   }
-  // Golfers have kept writing since the import began.
+  // Users can have added references since the import began.
   await pinReferencedRows(transaction);
-  // A club goes only after its courses have moved or gone.
+  // A club is deleted only after its courses have been moved or deleted.
   for (const name of names.toReversed()) {
     const statements = createStatements(name);
     changes[name].removed = await execute(statements.remove);
-    await execute(statements.forgetPrevious);
-    await execute(statements.rememberIncoming);
+    await execute(statements.deleteStalePrevious);
+    await execute(statements.saveIncomingAsPrevious);
   }
   return changes;
 }
