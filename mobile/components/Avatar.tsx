@@ -10,7 +10,7 @@ interface AvatarProps {
   size?: number;
 }
 
-export function getInitials(name: string): string {
+function getInitials(name: string): string {
   const words = name.trim().split(/\s+/).slice(0, 2);
   return words.map((word) => Array.from(word)[0]?.toUpperCase() ?? '').join('');
 }

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from './Button';
-import { Sheet } from './Sheet';
+import { DialogSheet } from './Sheet';
 import { Text } from './Text';
 
 interface ConfirmDialogProps {
@@ -25,7 +25,7 @@ export function ConfirmDialog({
 }: ConfirmDialogProps) {
   const { t } = useTranslation();
   return (
-    <Sheet
+    <DialogSheet
       title={title}
       onClose={onCancel}
       footer={
@@ -36,6 +36,6 @@ export function ConfirmDialog({
       }
     >
       <Text color="secondary">{message}</Text>
-    </Sheet>
+    </DialogSheet>
   );
 }

@@ -14,7 +14,7 @@ const HEIGHT_TOLERANCE = typography.small.lineHeight / 2;
  * full copy, because the line count of onTextLayout includes the folded lines on Android only.
  */
 export function FoldedText({ text, testID }: { text: string; testID?: string }) {
-  const { t } = useTranslation('club');
+  const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
   const [foldedHeight, setFoldedHeight] = useState(Infinity);
   const [fullHeight, setFullHeight] = useState(0);

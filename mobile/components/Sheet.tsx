@@ -1,4 +1,12 @@
-import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
+import {
+  createContext,
+  type PropsWithChildren,
+  type ReactNode,
+  use,
+  useEffect,
+  useLayoutEffect,
+  useState,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -12,7 +20,7 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import { colors, radius, spacing } from '../lib/theme';
-import { Row } from './Layout';
+import { Column, Row } from './Layout';
 import { Text } from './Text';
 import { ToastHost } from './ToastHost';
 
@@ -32,19 +40,30 @@ interface SheetProps extends PropsWithChildren {
   onClose: () => void;
 }
 
+/** Sets the dialog that the enclosing Sheet shows in place of its own content. */
+const SetDialogContext = createContext<((dialog: SheetProps | null) => void) | null>(null);
+
+/**
+ * A Sheet for a question. Inside another Sheet it uses that one's modal, because an answer often
+ * closes both, and iOS cannot reliably dismiss two modals at once.
+ */
+export function DialogSheet(props: SheetProps) {
+  const setDialog = use(SetDialogContext);
+  useLayoutEffect(() => {
+    setDialog?.(props);
+    return () => setDialog?.(null);
+  }, [setDialog, props]);
+
+  return setDialog ? null : <Sheet {...props} />;
+}
+
 /**
  * A modal bottom sheet, open while it is mounted. iOS presents one modal per parent, so render a
  * second sheet or dialog as a child of the first.
  */
-export function Sheet({
-  title,
-  isTitleHidden = false,
-  headerAction,
-  footer,
-  isFullHeight = false,
-  onClose,
-  children,
-}: SheetProps) {
+export function Sheet(props: SheetProps) {
+  const [dialog, setDialog] = useState<SheetProps | null>(null);
+  const { title, isTitleHidden, headerAction, footer, isFullHeight, onClose } = dialog ?? props;
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const offsetY = useSharedValue(useWindowDimensions().height);
@@ -103,7 +122,10 @@ export function Sheet({
               </View>
             </GestureDetector>
             <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              {children}
+              <Column gap="xl" style={dialog && styles.hidden}>
+                <SetDialogContext value={setDialog}>{props.children}</SetDialogContext>
+              </Column>
+              {dialog?.children}
             </ScrollView>
             {footer !== undefined && <View style={styles.footer}>{footer}</View>}
           </Animated.View>
@@ -126,6 +148,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   fill: { flex: 1 },
+  hidden: { display: 'none' },
   header: { paddingHorizontal: spacing.gutter },
   handle: {
     alignSelf: 'center',
@@ -137,7 +160,6 @@ const styles = StyleSheet.create({
   },
   titleRow: { minHeight: 44 },
   content: {
-    gap: spacing.xl,
     paddingHorizontal: spacing.gutter,
     paddingTop: spacing.xs,
     paddingBottom: spacing.xl,

@@ -1,6 +1,7 @@
 import { type ReactNode, type Ref, useId, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import { colors, fonts, radius, spacing } from '../lib/theme';
+import { FieldError } from './FieldError';
 import { Icon, type IconName } from './Icon';
 import { Column } from './Layout';
 import { Text } from './Text';
@@ -65,11 +66,7 @@ export function TextField({
         />
         {trailing}
       </View>
-      {hasError && (
-        <Text role="alert" aria-live="polite" variant="caption" color="bad">
-          {error}
-        </Text>
-      )}
+      {hasError && <FieldError message={error} />}
       {!hasError && !isCompact && (
         <Text variant="caption" color="faint">
           {hint}

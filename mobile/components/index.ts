@@ -10,6 +10,7 @@ export * from './DiscardGuard';
 export * from './EmptyState';
 export * from './ErrorState';
 export * from './facilityIcons';
+export * from './FieldError';
 export * from './FoldedText';
 export * from './FormSheet';
 export * from './FormTextField';

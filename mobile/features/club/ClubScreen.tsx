@@ -71,15 +71,19 @@ export function ClubScreen() {
             {club?.isOutdated && <OutdatedBanner />}
             {club && <Overview club={club} />}
           </Column>
-          {club ? <ClubSections club={club} /> : <QueryFallback query={query} />}
+          {club ? (
+            <ClubSections club={club} isFetching={query.isFetching} />
+          ) : (
+            <QueryFallback query={query} />
+          )}
         </Column>
       </ScrollView>
     </View>
   );
 }
 
-/** A section that has nothing to say renders nothing. */
-function ClubSections({ club }: { club: ClubDetail }) {
+/** A section without data renders nothing. */
+function ClubSections({ club, isFetching }: { club: ClubDetail; isFetching: boolean }) {
   return (
     <>
       <Column gap="md">
@@ -88,7 +92,7 @@ function ClubSections({ club }: { club: ClubDetail }) {
       </Column>
       <CoursesSection club={club} />
       <RanksSection club={club} />
-      <ReviewsSection club={club} />
+      <ReviewsSection club={club} isClubFetching={isFetching} />
       <RoundsSection club={club} />
       <FriendsSection club={club} />
       <DetailsSection club={club} />

@@ -7,9 +7,10 @@ import { BackButton, Column, IconButton, Row, Text } from '../../components';
 import { getMapUrl } from '../../lib/externalLinks';
 import { joinFacts } from '../../lib/format';
 import { useServices } from '../../lib/services';
+import { useAppDispatch } from '../../lib/store';
 import { colors } from '../../lib/theme';
 import { showErrorToast, showSuccessToast } from '../../lib/toast';
-import { useClubSaving } from './savedClubs';
+import { setClubSaved, useIsClubSaved } from './savedClubs';
 
 export const TOP_BAR_HEIGHT = 60;
 
@@ -63,10 +64,11 @@ function ShareButton({ club }: { club: ClubDetail }) {
 
 function SaveButton({ club }: { club: ClubDetail }) {
   const { t } = useTranslation('club');
-  const { isSaved, setSaved } = useClubSaving(club);
+  const dispatch = useAppDispatch();
+  const isSaved = useIsClubSaved(club);
 
   async function toggleSaved() {
-    const { status } = await setSaved(!isSaved);
+    const { status } = await dispatch(setClubSaved(club, !isSaved));
     if (!isSaved && status !== 'refused') showSuccessToast(t('saved.added'));
   }
 

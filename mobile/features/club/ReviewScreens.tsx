@@ -11,10 +11,10 @@ function ClubLoader({
   children,
 }: {
   title: string;
-  children: (club: ClubDetail) => ReactNode;
+  children: (club: ClubDetail, isFetching: boolean) => ReactNode;
 }) {
   const query = useClubQuery(useLocalSearchParams<{ id: string }>().id);
-  if (query.currentData) return children(query.currentData);
+  if (query.currentData) return children(query.currentData, query.isFetching);
   return (
     <Screen title={title}>
       <ScreenScrollView>
@@ -30,7 +30,9 @@ export function ClubReviewsScreen() {
   const initialStars = STAR_VALUES.find((value) => String(value) === stars);
   return (
     <ClubLoader title={t('reviews.title')}>
-      {(club) => <ReviewList club={club} initialStars={initialStars} />}
+      {(club, isFetching) => (
+        <ReviewList club={club} isClubFetching={isFetching} initialStars={initialStars} />
+      )}
     </ClubLoader>
   );
 }

@@ -1,8 +1,6 @@
 import { type ClubDetail, type ClubHeading, clubHeadingSchema } from '@marram/core';
-import { useState } from 'react';
-import { type QueuedWrite, submitWrite, useQueuedWrites, type WriteOutcome } from '../../lib/queue';
-import { useAppDispatch } from '../../lib/store';
-import { useGetSavedClubsQuery } from './clubApi';
+import { type QueuedWrite, submitWrite, useUnconfirmedWrites } from '../../lib/queue';
+import { useClubQuery, useGetSavedClubsQuery } from './clubApi';
 
 const ENTITY_TYPE = 'savedClub';
 
@@ -13,35 +11,27 @@ function applyWrite(clubs: ClubHeading[], write: QueuedWrite): ClubHeading[] {
     : otherClubs;
 }
 
-/** The want-to-play list, with the changes that are still queued. */
+/** The want-to-play list, with the changes that the server's list does not reflect yet. */
 export function useSavedClubs(): ClubHeading[] {
-  const storedClubs = useGetSavedClubsQuery().data?.clubs ?? [];
-  return useQueuedWrites(ENTITY_TYPE).reduce(applyWrite, storedClubs);
+  const { data, isFetching } = useGetSavedClubsQuery();
+  return useUnconfirmedWrites(ENTITY_TYPE, isFetching).reduce(applyWrite, data?.clubs ?? []);
 }
 
-export function useClubSaving(club: ClubDetail) {
-  const dispatch = useAppDispatch();
-  const writes = useQueuedWrites(ENTITY_TYPE).filter((write) => write.entityId === club.id);
-  const lastWrite = writes.at(-1);
-  // Holds the user's choice from when its write leaves the queue until `club` has reloaded.
-  const [choice, setChoice] = useState({ club, isSaved: club.isSaved });
-  const syncedState = choice.club === club ? choice : club;
+export function useIsClubSaved(club: ClubDetail): boolean {
+  const { isFetching } = useClubQuery(club.id);
+  const lastWrite = useUnconfirmedWrites(ENTITY_TYPE, isFetching)
+    .filter((write) => write.entityId === club.id)
+    .at(-1);
+  return lastWrite ? lastWrite.method === 'PUT' : club.isSaved;
+}
 
-  async function setSaved(isSaved: boolean): Promise<WriteOutcome> {
-    setChoice({ club, isSaved });
-    const outcome = await dispatch(
-      submitWrite({
-        method: isSaved ? 'PUT' : 'DELETE',
-        url: `/me/saved-clubs/${club.id}`,
-        entityType: ENTITY_TYPE,
-        entityId: club.id,
-        preview: clubHeadingSchema.parse(club),
-        invalidatedTags: ['SavedClubs'],
-      }),
-    );
-    if (outcome.status === 'refused') setChoice({ club, isSaved: club.isSaved });
-    return outcome;
-  }
-
-  return { isSaved: lastWrite ? lastWrite.method === 'PUT' : syncedState.isSaved, setSaved };
+export function setClubSaved(club: ClubHeading, isSaved: boolean) {
+  return submitWrite({
+    method: isSaved ? 'PUT' : 'DELETE',
+    url: `/me/saved-clubs/${club.id}`,
+    entityType: ENTITY_TYPE,
+    entityId: club.id,
+    preview: clubHeadingSchema.parse(club),
+    invalidatedTags: ['SavedClubs'],
+  });
 }

@@ -4,7 +4,6 @@ import { type PickedPhoto, useServices } from '../../lib/services';
 import { showErrorToast } from '../../lib/toast';
 import { useUploadMediaMutation } from './mediaApi';
 
-/** Each function resolves to null after a cancellation, or after it has shown an error in a toast. */
 export function usePhotoUpload() {
   const { t } = useTranslation('club');
   const { photoPicker } = useServices();
@@ -20,16 +19,14 @@ export function usePhotoUpload() {
     return null;
   }
 
-  async function uploadPhoto(photo: PickedPhoto): Promise<Media | null> {
+  /** Resolves to null after a cancellation, or after it has shown an error in a toast. */
+  async function pickAndUploadPhoto(): Promise<Media | null> {
+    const photo = await pickPhoto();
+    if (!photo) return null;
     const { data: media, error } = await uploadMedia(photo.file);
     if (error) showErrorToast(error);
     return media ?? null;
   }
 
-  async function pickAndUploadPhoto(): Promise<Media | null> {
-    const photo = await pickPhoto();
-    return photo && uploadPhoto(photo);
-  }
-
-  return { isUploading, pickPhoto, uploadPhoto, pickAndUploadPhoto };
+  return { isUploading, pickAndUploadPhoto };
 }

@@ -7,7 +7,7 @@ import {
 } from '@marram/core';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormSheet, FormTextField, RadioChips, Section, Text } from '../../components';
+import { FieldError, FormSheet, FormTextField, RadioChips, Section } from '../../components';
 import { showErrorToast, showSuccessToast } from '../../lib/toast';
 
 interface ReportSheetProps {
@@ -51,11 +51,7 @@ export function ReportSheet({ title, onSubmit, onClose }: ReportSheetProps) {
           value={reason.field.value}
           onChange={reason.field.onChange}
         />
-        {reason.fieldState.invalid && (
-          <Text role="alert" variant="caption" color="bad">
-            {t('report.reasonMissing')}
-          </Text>
-        )}
+        {reason.fieldState.invalid && <FieldError message={t('report.reasonMissing')} />}
       </Section>
       <FormTextField
         control={control}

@@ -3,7 +3,6 @@ import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   Button,
   Column,
@@ -11,8 +10,9 @@ import {
   OutdatedBanner,
   QueryFallback,
   Screen,
+  ScreenFooter,
 } from '../../components';
-import { colors, spacing } from '../../lib/theme';
+import { spacing } from '../../lib/theme';
 import { ListedReviewCard } from './ListedReviewCard';
 import { OwnReviewCard } from './OwnReviewCard';
 import { useOwnReviews } from './ownReviews';
@@ -21,16 +21,21 @@ import { DEFAULT_REVIEW_FILTER, type ReviewFilter } from './reviewsApi';
 import { useListedReviews } from './useListedReviews';
 import { WriteReviewButton } from './WriteReviewButton';
 
+interface ReviewListProps {
+  club: ClubDetail;
+  isClubFetching: boolean;
+  initialStars?: number;
+}
+
 /** A full screen of the reviews of `club` and its courses. */
-export function ReviewList({ club, initialStars }: { club: ClubDetail; initialStars?: number }) {
+export function ReviewList({ club, isClubFetching, initialStars }: ReviewListProps) {
   const { t } = useTranslation('club');
-  const insets = useSafeAreaInsets();
   const [filter, setFilter] = useState<ReviewFilter>({
     ...DEFAULT_REVIEW_FILTER,
     stars: initialStars,
   });
   const { query, reviews, totalCount, isLoaded, isOutdated } = useListedReviews(club, filter);
-  const ownReviews = useOwnReviews(club)
+  const ownReviews = useOwnReviews(club, isClubFetching)
     .filter(({ targetId }) => !filter.targetId || targetId === filter.targetId)
     .filter(({ stars }) => !filter.stars || stars === filter.stars);
 
@@ -85,9 +90,9 @@ export function ReviewList({ club, initialStars }: { club: ClubDetail; initialSt
         onEndReachedThreshold={1}
         contentContainerStyle={styles.list}
       />
-      <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}>
+      <ScreenFooter>
         <WriteReviewButton club={club} />
-      </View>
+      </ScreenFooter>
     </Screen>
   );
 }
@@ -95,10 +100,4 @@ export function ReviewList({ club, initialStars }: { club: ClubDetail; initialSt
 const styles = StyleSheet.create({
   list: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
   item: { paddingBottom: spacing.md },
-  footer: {
-    paddingHorizontal: spacing.gutter,
-    paddingTop: spacing.md,
-    borderTopWidth: 1,
-    borderTopColor: colors.line,
-  },
 });

@@ -14,10 +14,15 @@ import { WriteReviewButton } from './WriteReviewButton';
 
 const PREVIEW_COUNT = 3;
 
+interface ReviewsSectionProps {
+  club: ClubDetail;
+  isClubFetching: boolean;
+}
+
 /** The club page's summary and first few reviews. */
-export function ReviewsSection({ club }: { club: ClubDetail }) {
+export function ReviewsSection({ club, isClubFetching }: ReviewsSectionProps) {
   const { t } = useTranslation('club');
-  const ownReviews = useOwnReviews(club);
+  const ownReviews = useOwnReviews(club, isClubFetching);
   const { query, reviews, totalCount, isLoaded } = useListedReviews(club, DEFAULT_REVIEW_FILTER);
   const isCombined = club.rating.count > 0 && totalCount > club.rating.count;
 

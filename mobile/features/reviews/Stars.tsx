@@ -1,7 +1,7 @@
 import { STAR_VALUES } from '@marram/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Column, Icon, Row, Text, Touchable } from '../../components';
+import { FieldError, Icon, LabeledControl, Row, Text, Touchable } from '../../components';
 
 function Star({ isFilled, size }: { isFilled: boolean; size: number }) {
   return (
@@ -13,12 +13,12 @@ function Star({ isFilled, size }: { isFilled: boolean; size: number }) {
   );
 }
 
-export function Stars({ count, size = 13 }: { count: number; size?: number }) {
+export function Stars({ count }: { count: number }) {
   const { t } = useTranslation('club');
   return (
     <Row accessible role="img" aria-label={t('reviews.stars', { count })} gap="xxs">
       {STAR_VALUES.map((stars) => (
-        <Star key={stars} isFilled={stars <= count} size={size} />
+        <Star key={stars} isFilled={stars <= count} size={13} />
       ))}
     </Row>
   );
@@ -33,12 +33,9 @@ interface StarInputProps {
 
 export function StarInput({ value, isInvalid, onChange }: StarInputProps) {
   const { t } = useTranslation('club');
-  const verdict = t('reviews.verdicts', { returnObjects: true })[value - 1];
+  const ratingName = t('reviews.ratingNames', { returnObjects: true })[value - 1];
   return (
-    <Column gap="xxs">
-      <Text variant="overline" color="secondary" aria-hidden>
-        {t('reviews.starsLabel')}
-      </Text>
+    <LabeledControl label={t('reviews.starsLabel')}>
       <Row role="radiogroup" aria-label={t('reviews.starsLabel')} gap="xxs">
         {STAR_VALUES.map((stars) => (
           <Touchable
@@ -54,15 +51,13 @@ export function StarInput({ value, isInvalid, onChange }: StarInputProps) {
         ))}
       </Row>
       {isInvalid ? (
-        <Text role="alert" aria-live="polite" variant="caption" color="bad">
-          {t('reviews.starsMissing')}
-        </Text>
+        <FieldError message={t('reviews.starsMissing')} />
       ) : (
-        <Text variant="caption" color={verdict ? 'accent' : 'faint'}>
-          {verdict ?? t('reviews.starsHint')}
+        <Text variant="caption" color={ratingName ? 'accent' : 'faint'}>
+          {ratingName ?? t('reviews.starsHint')}
         </Text>
       )}
-    </Column>
+    </LabeledControl>
   );
 }
 

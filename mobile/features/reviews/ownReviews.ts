@@ -7,7 +7,7 @@ import {
   type QueuedWrite,
   submitWrite,
   useDrafts,
-  useQueuedWrites,
+  useUnconfirmedWrites,
   type WriteOutcome,
 } from '../../lib/queue';
 import type { AppThunk } from '../../lib/store';
@@ -49,9 +49,10 @@ export function mergeOwnReviews(storedReviews: Review[], drafts: Draft[], writes
   return reviews;
 }
 
-export function useOwnReviews(club: ClubDetail): OwnReview[] {
+/** While `isClubFetching`, a write that has just synced still applies, because `club` lacks it. */
+export function useOwnReviews(club: ClubDetail, isClubFetching = false): OwnReview[] {
   const drafts = useDrafts(ENTITY_TYPE);
-  const writes = useQueuedWrites(ENTITY_TYPE);
+  const writes = useUnconfirmedWrites(ENTITY_TYPE, isClubFetching);
   const reviews = mergeOwnReviews(club.ownReviews, drafts, writes);
   return listTargets(club).flatMap(({ targetId }) => reviews.get(targetId) ?? []);
 }

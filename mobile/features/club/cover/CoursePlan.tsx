@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { G, Path } from 'react-native-svg';
 import { turfColors } from '../../../lib/mapColors';
-import { ArgyleGround } from './ArgyleGround';
+import { LatticeBackground } from './LatticeBackground';
 import { createPlanProjection } from './planProjection';
 
 // In meters on the ground.
@@ -57,7 +57,7 @@ export function CoursePlan({ label, geometry, size }: CoursePlanProps) {
 
   return (
     <View accessible role="img" aria-label={label} style={StyleSheet.absoluteFill}>
-      <ArgyleGround size={size} />
+      <LatticeBackground size={size} />
       <Svg
         {...frame}
         viewBox={`${viewBox.x} ${viewBox.y} ${viewBox.width} ${viewBox.height}`}

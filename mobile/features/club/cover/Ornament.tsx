@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 import { Icon, Text } from '../../../components';
 import { colors } from '../../../lib/theme';
-import { ArgyleGround } from './ArgyleGround';
+import { LatticeBackground } from './LatticeBackground';
 import { getMonogram } from './monogram';
 
 const MEDALLION_RADIUS = 46;
@@ -28,7 +28,7 @@ function Flourish({ direction }: { direction: 1 | -1 }) {
 export function Ornament({ name, size, topInset }: { name: string; size: Size; topInset: number }) {
   return (
     <View aria-hidden style={[styles.ornament, { paddingTop: topInset }]}>
-      <ArgyleGround size={size} />
+      <LatticeBackground size={size} />
       <Svg width={size.width} height={size.height} style={StyleSheet.absoluteFill}>
         <G transform={`translate(${size.width / 2} ${(size.height + topInset) / 2})`}>
           <Circle

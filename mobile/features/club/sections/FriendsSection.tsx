@@ -6,7 +6,7 @@ import { Avatar, Row, Section, Text, TextButton } from '../../../components';
 import { spacing } from '../../../lib/theme';
 import { useGetClubConnectionsQuery } from '../clubApi';
 
-const FOLDED_COUNT = 6;
+const COLLAPSED_COUNT = 6;
 
 export function FriendsSection({ club }: { club: ClubDetail }) {
   const { t } = useTranslation('club');
@@ -14,7 +14,7 @@ export function FriendsSection({ club }: { club: ClubDetail }) {
   const [isExpanded, setIsExpanded] = useState(false);
   if (friends.length === 0) return null;
 
-  const shownFriends = isExpanded ? friends : friends.slice(0, FOLDED_COUNT);
+  const shownFriends = isExpanded ? friends : friends.slice(0, COLLAPSED_COUNT);
   return (
     <Section title={t('friends.title')}>
       <Row gap="gutter" wrap style={{ rowGap: spacing.sm }}>

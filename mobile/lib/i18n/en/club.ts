@@ -1,7 +1,5 @@
 export const club = {
   linkFailed: 'No app on this phone can open that.',
-  readMore: 'Read more',
-  showLess: 'Show less',
   actions: { directions: 'Directions', call: 'Call', website: 'Website', share: 'Share' },
   shareMessage: '{{title}}\nOpen in Marram: {{appUrl}}',
   visitors: {
@@ -112,7 +110,7 @@ export const club = {
     starsLabel: 'Your rating',
     starsHint: 'Tap a star to rate.',
     starsMissing: 'Choose from 1 to 5 stars.',
-    verdicts: ['Poor', 'Fair', 'Good', 'Very good', 'Outstanding'],
+    ratingNames: ['Poor', 'Fair', 'Good', 'Very good', 'Outstanding'],
     textLabel: 'Your review',
     textHint: 'At least {{min, number}} characters. Other golfers see it with your name.',
     textInvalid: 'Use {{min, number}} to {{max, number}} characters.',

@@ -17,8 +17,8 @@ function getLatticePath({ width, height }: Size): string {
   }).join('');
 }
 
-/** The background of a drawn cover. A pattern, so that it claims nothing about the real ground. */
-export function ArgyleGround({ size }: { size: Size }) {
+/** The background of a drawn cover. Abstract, so that it is not mistaken for real terrain. */
+export function LatticeBackground({ size }: { size: Size }) {
   return (
     <Svg {...size} style={StyleSheet.absoluteFill}>
       <Rect {...size} fill={turfColors.tree} />
