@@ -1,10 +1,16 @@
 import { convertDistance, convertLength, type DistanceUnit, type LengthUnit } from '@marram/core';
+import moment from 'moment';
 import { i18n } from './i18n';
 
 const integerFormat = new Intl.NumberFormat(i18n.language, { maximumFractionDigits: 0 });
 
 export function formatInteger(value: number): string {
   return integerFormat.format(value);
+}
+
+/** "4 May 2027", from a calendar date or a timestamp. */
+export function formatDate(date: string): string {
+  return moment(date).format('D MMM YYYY');
 }
 
 /** "6.2" below ten, "18" from there on. */

@@ -19,8 +19,11 @@ export function findCircle(db: Queryable, circleId: string) {
     FROM circles WHERE id = ${circleId}`);
 }
 
-export function countOwnedCircles(db: Queryable, ownerId: string) {
-  return db.execute(sql`SELECT FROM circles WHERE owner_id = ${ownerId}`);
+export async function countOwnedCircles(db: Queryable, ownerId: string) {
+  const { count } = await db.queryRow<{ count: number }>(
+    sql`SELECT count(*) FROM circles WHERE owner_id = ${ownerId}`,
+  );
+  return count;
 }
 
 /** Inserts the circle with its conversation. Resolves to false if the id is in use. */

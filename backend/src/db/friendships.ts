@@ -53,10 +53,10 @@ export async function listFriendIds(db: Queryable, userId: string) {
   return rows.map(({ friendId }) => friendId);
 }
 
-export function countFriendRequestsSince(db: Queryable, requesterId: string, since: Date) {
-  return db.execute(
-    sql`SELECT FROM friendships WHERE requester_id = ${requesterId} AND created_at > ${since}`,
-  );
+export async function countFriendRequestsSince(db: Queryable, requesterId: string, since: Date) {
+  const { count } = await db.queryRow<{ count: number }>(sql`
+    SELECT count(*) FROM friendships WHERE requester_id = ${requesterId} AND created_at > ${since}`);
+  return count;
 }
 
 export function insertFriendship(db: Queryable, friendship: Friendship) {

@@ -1,5 +1,4 @@
 import type { Passkey } from '@marram/core';
-import moment from 'moment';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -14,6 +13,7 @@ import {
   Text,
 } from '../../components';
 import { isRequestError } from '../../lib/api';
+import { formatDate } from '../../lib/format';
 import { type Passkeys, useServices } from '../../lib/services';
 import { showErrorToast, showSuccessToast } from '../../lib/toast';
 import {
@@ -22,10 +22,6 @@ import {
   useRemovePasskeyMutation,
   useRequestRegistrationChallengeMutation,
 } from './settingsApi';
-
-function formatDate(timestamp: string): string {
-  return moment(timestamp).format('D MMM YYYY');
-}
 
 function PasskeyRow({ passkey: { id, createdAt, lastUsedAt } }: { passkey: Passkey }) {
   const { t } = useTranslation(['account', 'common']);
