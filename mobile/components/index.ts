@@ -4,6 +4,7 @@ export * from './BrandMark';
 export * from './Button';
 export * from './Card';
 export * from './Chip';
+export * from './ChoiceSheet';
 export * from './ConfirmDialog';
 export * from './CountBadge';
 export * from './DiscardGuard';

@@ -27,6 +27,11 @@ export function formatDistance(distanceKm: number, unit: DistanceUnit): string {
   return formatQuantity(formatDistanceValue(distanceKm, unit), unit);
 }
 
+/** A distance in whole units. */
+export function formatRadius(radiusKm: number, unit: DistanceUnit): string {
+  return formatQuantity(formatInteger(convertDistance(radiusKm, 'km', unit)), unit);
+}
+
 export function formatLength(lengthYards: number, unit: LengthUnit): string {
   return formatQuantity(formatInteger(convertLength(lengthYards, 'yd', unit)), unit);
 }

@@ -12,7 +12,7 @@ import { findSheet, type SheetChange, sheetChangedTopic, type StoredSheet } from
 import { InvalidInputError } from '../errors';
 import type { LiveFeedFactory } from './feed';
 
-// Events are published under the lower-case id, so another spelling would hear nothing.
+// Events are published under the lower-case id, so an upper-case channel would receive none.
 const channelIdSchema = z.guid().lowercase();
 const sheetChannelSchema = z.tuple([channelIdSchema, dateSchema]);
 

@@ -2,7 +2,7 @@ import {
   accessTypeSchema,
   courseKindSchema,
   holesOptionSchema,
-  unknowableFilterSchema,
+  nullableFilterSchema,
 } from '@marram/core';
 import { insertFriendship } from '@marram/dev/database/rowFactories';
 import fc from 'fast-check';
@@ -27,14 +27,14 @@ await insertFriendship(db, friend, golfer);
 const lists = [await insertRankingList(db), await insertRankingList(db)];
 const courses = await insertRandomCatalogue(db, { golfer, friend, stranger }, lists);
 
-const someOf = (values) => fc.subarray([...values], { minLength: 1 });
-const optional = (arbitrary) => fc.option(arbitrary, { nil: undefined, freq: 2 });
+const createSubsetArbitrary = (values) => fc.subarray([...values], { minLength: 1 });
+const makeOptional = (arbitrary) => fc.option(arbitrary, { nil: undefined, freq: 2 });
 const extent = fc.constantFrom(0.215, 0.53, 1.51, 1.51, 131, 250);
 
 const areaArbitrary = fc.constantFrom(...CENTERS).chain(({ lat, lng }) =>
   fc.record({
     near: fc.constant([lat + 0.01, lng + 0.02]),
-    bbox: optional(
+    bbox: makeOptional(
       fc
         .tuple(extent, extent, extent, extent)
         .map(([west, south, east, north]) => [lng - west, lat - south, lng + east, lat + north]),
@@ -44,14 +44,17 @@ const areaArbitrary = fc.constantFrom(...CENTERS).chain(({ lat, lng }) =>
 
 const filterArbitrary = fc.oneof(
   ...[
-    { access: someOf(accessTypeSchema.options) },
-    { holes: someOf(holesOptionSchema.options) },
+    { access: createSubsetArbitrary(accessTypeSchema.options) },
+    { holes: createSubsetArbitrary(holesOptionSchema.options) },
     { minRating: fc.constantFrom(3.5, 4, 4.2, 4.5) },
-    { minLengthYards: fc.constantFrom(3000, 5800), maxLengthYards: optional(fc.constant(6400)) },
-    { minSlope: optional(fc.constant(120)), maxSlope: fc.constantFrom(125, 135) },
-    { kind: someOf(courseKindSchema.options) },
-    { facilities: someOf(FACILITIES) },
-    { allFacilities: someOf(FACILITIES) },
+    {
+      minLengthYards: fc.constantFrom(3000, 5800),
+      maxLengthYards: makeOptional(fc.constant(6400)),
+    },
+    { minSlope: makeOptional(fc.constant(120)), maxSlope: fc.constantFrom(125, 135) },
+    { kind: createSubsetArbitrary(courseKindSchema.options) },
+    { facilities: createSubsetArbitrary(FACILITIES) },
+    { allFacilities: createSubsetArbitrary(FACILITIES) },
     { maxPriceCents: fc.constantFrom(2500, 6000) },
     { radiusKm: fc.constantFrom(25, 50, 150) },
     { listId: fc.constantFrom(...lists.map((list) => list.id)) },
@@ -63,11 +66,11 @@ const filterArbitrary = fc.oneof(
 );
 
 const modifierArbitrary = fc.record({
-  date: optional(fc.constantFrom(...DATES)),
-  players: optional(fc.integer({ min: 1, max: 4 })),
-  currency: optional(fc.constant('USD')),
-  gender: optional(fc.constantFrom('men', 'women')),
-  includeUnknown: fc.subarray([...unknowableFilterSchema.options]),
+  date: makeOptional(fc.constantFrom(...DATES)),
+  players: makeOptional(fc.integer({ min: 1, max: 4 })),
+  currency: makeOptional(fc.constant('USD')),
+  gender: makeOptional(fc.constantFrom('men', 'women')),
+  includeUnknown: fc.subarray([...nullableFilterSchema.options]),
 });
 
 const queryArbitrary = fc
@@ -169,7 +172,7 @@ test('each active filter except distance reports the total without it', () =>
 test('each active filter reports the courses that including its unknowns adds', () =>
   checkRandomQueries(60, async (query) => {
     const expectedCounts = getActiveFilterNames(query)
-      .filter((name) => unknowableFilterSchema.options.includes(name))
+      .filter((name) => nullableFilterSchema.options.includes(name))
       .map((name) => {
         const otherNames = query.includeUnknown.filter((otherName) => otherName !== name);
         const totalWith = countMatches({ ...query, includeUnknown: [...otherNames, name] });

@@ -14,16 +14,16 @@ export const CENTERS = [
 export const FACILITIES = ['range', 'walking', 'dining'];
 export const DATES = [TODAY, '2027-05-16'];
 
-const orNull = (arbitrary) => fc.option(arbitrary, { freq: 3 });
+const makeNullable = (arbitrary) => fc.option(arbitrary, { freq: 3 });
 const stars = fc.array(fc.integer({ min: 3, max: 5 }), { maxLength: 2 });
 // A coarse grid and few names, so that clubs tie on distance and on name.
 const offset = fc.integer({ min: -2, max: 2 }).map((step) => step / 5);
 
 const teeSet = fc.record({
-  holeLength: orNull(fc.integer({ min: 280, max: 400 })),
+  holeLength: makeNullable(fc.integer({ min: 280, max: 400 })),
   unit: fc.constantFrom('yd', 'm'),
   gender: fc.constantFrom('men', 'women'),
-  slope: orNull(fc.integer({ min: 105, max: 145 })),
+  slope: makeNullable(fc.integer({ min: 105, max: 145 })),
   isPrivate: fc.constantFrom(false, false, false, true),
 });
 
@@ -34,7 +34,7 @@ const teeSheet = fc.record({
     .array(
       fc.record({
         openSpots: fc.integer({ min: 1, max: 4 }),
-        priceCents: orNull(fc.constantFrom(2500, 5000, 7500)),
+        priceCents: makeNullable(fc.constantFrom(2500, 5000, 7500)),
       }),
       { minLength: 1, maxLength: 4 },
     )
@@ -54,7 +54,7 @@ const course = fc.record({
   latOffset: fc.constantFrom(0, 0, 0.03),
   card: fc.constantFrom('none', 'pars', 'complete', 'mapped'),
   teeSets: fc.array(teeSet, { maxLength: 3 }),
-  teeSheet: orNull(teeSheet),
+  teeSheet: makeNullable(teeSheet),
   stars,
   listIndexes: fc.subarray([0, 1]),
   playedBy: fc.subarray(['golfer', 'friend', 'stranger'], { maxLength: 2 }),
@@ -65,7 +65,7 @@ const club = fc.record({
   center: fc.constantFrom(...CENTERS),
   latOffset: offset,
   lngOffset: offset,
-  accessType: orNull(fc.constantFrom(...accessTypeSchema.options)),
+  accessType: makeNullable(fc.constantFrom(...accessTypeSchema.options)),
   facilities: fc.subarray(FACILITIES),
   stars,
   savedBy: fc.subarray(['golfer', 'stranger']),

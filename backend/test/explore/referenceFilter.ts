@@ -2,12 +2,12 @@
 import { convertLength, getDistanceKm, isWithinBounds, normalizeBounds } from '@marram/core';
 import { NOW } from './fixtures';
 
-const sum = (values) => values.reduce((total, value) => total + value, 0);
+const sumValues = (values) => values.reduce((total, value) => total + value, 0);
 const getPublicTeeSets = (course) => course.teeSets.filter((teeSet) => !teeSet.isPrivate);
 
 export function getRating(course) {
   const stars = course.stars.length > 0 ? course.stars : course.club.stars;
-  return stars.length > 0 ? sum(stars) / stars.length : null;
+  return stars.length > 0 ? sumValues(stars) / stars.length : null;
 }
 
 export function getClubDistanceKm({ club }, [lat, lng]) {
@@ -40,7 +40,7 @@ const FILTERS = {
   holes: [
     ['holes'],
     (course, { holes }) => {
-      const clubHoles = sum(course.club.courses.map(({ layout }) => layout.holes));
+      const clubHoles = sumValues(course.club.courses.map(({ layout }) => layout.holes));
       if (holes.includes('27') && clubHoles >= 27) return true;
       return course.holes && holes.includes(String(course.holes));
     },

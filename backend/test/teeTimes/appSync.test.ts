@@ -8,7 +8,7 @@ import { TeeSheetSync } from '../../../mobile/features/teeTimes/sync/teeSheetSyn
 import { LiveClient } from '../../../mobile/lib/live/liveClient';
 import { startTestServer } from '../support/testServer';
 import * as arbitraries from './arbitraries';
-import { createFeedingCourse, DATE, NOW } from './support';
+import { createCourseWithFeed, DATE, NOW } from './support';
 
 const RADIUS_KM = 40;
 // The last course lies outside the radius.
@@ -108,7 +108,7 @@ async function runScenario(steps, responseDelayMs) {
   const near = { lat: Math.floor(runCount / 100), lng: runCount % 100 };
   const courses = await Promise.all(
     COURSE_LAT_OFFSETS.map((offset) =>
-      createFeedingCourse(server, user, { ...near, lat: near.lat + offset }),
+      createCourseWithFeed(server, user, { ...near, lat: near.lat + offset }),
     ),
   );
   const screen = new Screen(near, responseDelayMs);

@@ -1,10 +1,10 @@
 import { expect, test } from 'vitest';
 import { startTestServer } from '../support/testServer';
-import { createFeedingCourse, createSlot, DATE, NOW } from './support';
+import { createCourseWithFeed, createSlot, DATE, NOW } from './support';
 
 const server = await startTestServer();
 const user = await server.createUser();
-const createCourse = (clubColumns?) => createFeedingCourse(server, user, clubColumns);
+const createCourse = (clubColumns?) => createCourseWithFeed(server, user, clubColumns);
 server.setTime(NOW);
 
 test('rows of one time become one slot with several rates', async () => {

@@ -8,11 +8,11 @@ import { lockSheetCourse } from '../../src/db/teeSheets';
 import { teeTimeJobs } from '../../src/jobs/teeTimes';
 import { SheetWriter } from '../../src/services/feed/sheetWriter';
 import { startTestServer } from '../support/testServer';
-import { createFeedingCourse, createSlot, DATE, NOW } from './support';
+import { createCourseWithFeed, createSlot, DATE, NOW } from './support';
 
 const server = await startTestServer();
 const user = await server.createUser();
-const createCourse = (clubColumns?) => createFeedingCourse(server, user, clubColumns);
+const createCourse = (clubColumns?) => createCourseWithFeed(server, user, clubColumns);
 const PRICED = { rates: [{ holes: 18, priceCents: 6800 }] };
 
 beforeEach(() => server.setTime(NOW));

@@ -2,7 +2,7 @@ import { getNewFeedsChannel, getTeeSheetChannel } from '@marram/core';
 import { expect, test } from 'vitest';
 import { openSocket } from '../support/socketClient';
 import { startTestServer } from '../support/testServer';
-import { createFeedingCourse, createSlot, DATE, NOW } from './support';
+import { createCourseWithFeed, createSlot, DATE, NOW } from './support';
 
 const server = await startTestServer();
 const peerServer = await startTestServer({ peer: server });
@@ -12,22 +12,22 @@ server.setTime(NOW);
 const SLOTS = [createSlot('07:00'), createSlot('08:00'), createSlot('09:00')];
 
 /** A course with SLOTS on one server, and a socket that listens to its day on the other. */
-async function createWatchedCourse() {
-  const feedingCourse = await createFeedingCourse(server, user);
+async function createSubscribedCourse() {
+  const courseWithFeed = await createCourseWithFeed(server, user);
   const socket = await openSocket(peerServer, user.token);
-  await socket.subscribe(getTeeSheetChannel(feedingCourse.course.id, DATE));
-  await feedingCourse.putDay({ slots: SLOTS });
+  await socket.subscribe(getTeeSheetChannel(courseWithFeed.course.id, DATE));
+  await courseWithFeed.putDay({ slots: SLOTS });
 
   async function readFrame() {
     await socket.waitForEvent({ type: 'sheet_checked' });
     return socket.events.splice(0);
   }
   await readFrame();
-  return { ...feedingCourse, readFrame };
+  return { ...courseWithFeed, readFrame };
 }
 
 test('a socket on another server receives only the slots that changed', async () => {
-  const { putDay, readFrame } = await createWatchedCourse();
+  const { putDay, readFrame } = await createSubscribedCourse();
   await putDay({ slots: [createSlot('07:00'), createSlot('08:00', { openSpots: 1 })] });
   expect(await readFrame()).toMatchObject([
     { type: 'slot_upsert', version: 2, slot: { id: '08:00', openSpots: 1 } },
@@ -37,13 +37,13 @@ test('a socket on another server receives only the slots that changed', async ()
 });
 
 test('the same sheet again raises no slot event', async () => {
-  const { putDay, readFrame } = await createWatchedCourse();
+  const { putDay, readFrame } = await createSubscribedCourse();
   await putDay({ slots: SLOTS.toReversed() });
   expect(await readFrame()).toMatchObject([{ type: 'sheet_checked', version: 1 }]);
 });
 
 test('closing a day removes every slot', async () => {
-  const { putDay, readFrame } = await createWatchedCourse();
+  const { putDay, readFrame } = await createSubscribedCourse();
   await putDay({ status: 'closed' });
   expect(await readFrame()).toMatchObject([
     ...SLOTS.map(({ id }) => ({ type: 'slot_remove', slotId: id })),
@@ -51,18 +51,18 @@ test('closing a day removes every slot', async () => {
   ]);
 });
 
-test('a socket hears nothing about another day', async () => {
-  const { putDay, patchDay, readFrame } = await createWatchedCourse();
+test('a socket receives no event for another day', async () => {
+  const { putDay, patchDay, readFrame } = await createSubscribedCourse();
   await putDay({ slots: SLOTS }, '2027-05-16');
   await patchDay({});
   expect(await readFrame()).toMatchObject([{ type: 'sheet_checked', date: DATE }]);
 });
 
-test('an area hears about a new feed only inside its radius', async () => {
+test('an area channel reports a new feed only inside its radius', async () => {
   const socket = await openSocket(peerServer, user.token);
   await socket.subscribe(getNewFeedsChannel({ near: { lat: -33, lng: -70 }, radiusKm: 40 }));
-  const outside = await createFeedingCourse(server, user, { lat: -33.4, lng: -70 });
-  const inside = await createFeedingCourse(server, user, { lat: -33.3, lng: -70 });
+  const outside = await createCourseWithFeed(server, user, { lat: -33.4, lng: -70 });
+  const inside = await createCourseWithFeed(server, user, { lat: -33.3, lng: -70 });
   await outside.putDay({ slots: [] });
   await inside.putDay({ slots: [] });
   expect(await socket.waitForEvent({ type: 'feed_started' })).toMatchObject({

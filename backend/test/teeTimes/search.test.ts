@@ -3,11 +3,11 @@ import { insertClub, insertCourse } from '@marram/dev/database/rowFactories';
 import { insertTeeSheet } from '@marram/dev/database/teeSheets';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { startTestServer } from '../support/testServer';
-import { createFeedingCourse, createSlot, DATE, NOW } from './support';
+import { createCourseWithFeed, createSlot, DATE, NOW } from './support';
 
 const server = await startTestServer();
 const user = await server.createUser();
-const createCourse = (clubColumns?) => createFeedingCourse(server, user, clubColumns);
+const createCourse = (clubColumns?) => createCourseWithFeed(server, user, clubColumns);
 
 async function createCourseWithDay(slots, clubColumns?) {
   const course = await createCourse(clubColumns);

@@ -10,7 +10,7 @@ export function createSlot(time, fields = {}) {
 }
 
 /** A new US club with one course, and clients for its feed and for its tee times. */
-export async function createFeedingCourse(server, user, clubColumns = {}) {
+export async function createCourseWithFeed(server, user, clubColumns = {}) {
   const club = await insertClub(server.db, { country: 'US', ...clubColumns });
   const course = await insertCourse(server.db, club);
   const key = await createFeedKey(server.db, club.id);

@@ -32,7 +32,7 @@ export const clubSortSchema = z.enum(['distance', 'rating', 'rank', 'price', 'na
 export type ClubSort = z.infer<typeof clubSortSchema>;
 
 /** The filters whose value can be unknown for a course. */
-export const unknowableFilterSchema = z.enum([
+export const nullableFilterSchema = z.enum([
   'access',
   'holes',
   'minRating',
@@ -43,10 +43,10 @@ export const unknowableFilterSchema = z.enum([
   'allFacilities',
   'price',
 ]);
-export type UnknowableFilter = z.infer<typeof unknowableFilterSchema>;
+export type NullableFilter = z.infer<typeof nullableFilterSchema>;
 
 export const courseFilterNameSchema = z.enum([
-  ...unknowableFilterSchema.options,
+  ...nullableFilterSchema.options,
   'distance',
   'ranked',
   'listId',
@@ -95,7 +95,7 @@ export const courseFilterQuerySchema = z
     played: booleanParameter.describe('false matches the courses that the caller has not played'),
     friendsPlayed: booleanParameter,
     saved: booleanParameter,
-    includeUnknown: createListParameter(unknowableFilterSchema),
+    includeUnknown: createListParameter(nullableFilterSchema),
   })
   .partial()
   .refine(({ near, radiusKm }) => radiusKm === undefined || near !== undefined, {

@@ -14,7 +14,7 @@ import {
   courseKindSchema,
   holesOptionSchema,
   minRatingOptionSchema,
-  unknowableFilterSchema,
+  nullableFilterSchema,
 } from './filters';
 
 export const listedCourseSchema = z.object({
@@ -100,7 +100,7 @@ export const courseCountsSchema = z.object({
     .partialRecord(courseFilterNameSchema, countSchema)
     .describe('For each active filter except distance, the total without it'),
   unknown: z
-    .partialRecord(unknowableFilterSchema, countSchema)
+    .partialRecord(nullableFilterSchema, countSchema)
     .describe('For each active filter, the courses that includeUnknown adds'),
 });
 export type CourseCounts = z.infer<typeof courseCountsSchema>;

@@ -44,7 +44,7 @@ const feedSlotsSchema = z.array(feedSlotSchema).max(MAX_SLOTS_PER_DAY);
 
 const feedBatchSchema = z.object({
   generatedAt: timestampSchema.refine(
-    (stamp) => stamp >= '1970',
+    (timestamp) => timestamp >= '1970',
     'Expected a time in 1970 or later',
   ),
   currency: currencyCodeSchema.optional(),

@@ -24,7 +24,7 @@ function Figure({ text, color, fontSize }: { text: string; color: ColorName; fon
   );
 }
 
-function PinFace({ pin, isSelected }: { pin: MapPin; isSelected: boolean }) {
+function PinContent({ pin, isSelected }: { pin: MapPin; isSelected: boolean }) {
   const { text, icon = 'flag' } = pin;
   const tint = icon === 'lock' ? 'secondary' : 'accent';
   const color = isSelected ? 'onAccent' : tint;
@@ -55,7 +55,7 @@ export function createPinMarker(pin: MapPin, options: PinMarkerOptions): MapMark
     label: pin.label,
     content: (
       <View style={[styles.frame, size]}>
-        <PinFace pin={pin} isSelected={options.isSelected} />
+        <PinContent pin={pin} isSelected={options.isSelected} />
       </View>
     ),
   };

@@ -8,8 +8,8 @@ import {
   getBoundsCenter,
   getDistanceKm,
   getEnclosingBounds,
-  type UnknowableFilter,
-  unknowableFilterSchema,
+  type NullableFilter,
+  nullableFilterSchema,
 } from '@marram/core';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
@@ -24,7 +24,7 @@ const MIN_PAN_KM = 1;
 
 export const persistedExploreSchema = z.object({
   filters: filterValuesSchema,
-  includeUnknown: z.array(unknowableFilterSchema),
+  includeUnknown: z.array(nullableFilterSchema),
   sort: clubSortSchema,
   view: z.enum(['map', 'list']),
 });
@@ -57,7 +57,6 @@ const initialState: ExploreState = {
   scrollOffset: 0,
 };
 
-/** The area to show around `center`: the circle of the distance filter, or else a town. */
 export function getAreaAround(center: Coordinates, { distance }: FilterValues): Bounds {
   return getBoundsAround(center, distance ?? DEFAULT_RADIUS_KM);
 }
@@ -85,7 +84,7 @@ export const exploreSlice = createSlice({
       for (const name of names) delete state.filters[name];
       pruneIncludeUnknown(state);
     },
-    unknownsToggled(state, { payload: name }: PayloadAction<UnknowableFilter>) {
+    unknownsToggled(state, { payload: name }: PayloadAction<NullableFilter>) {
       const otherNames = state.includeUnknown.filter((otherName) => otherName !== name);
       state.includeUnknown = state.includeUnknown.includes(name)
         ? otherNames

@@ -5,7 +5,7 @@ import { selectSort } from './exploreSlice';
 import { useExploreQuery } from './useExploreQuery';
 
 /** A club whose rating or price changes between two page requests can be on both pages. */
-function removeRepeatedClubs(clubs: ListedClub[]): ListedClub[] {
+function deduplicateClubs(clubs: ListedClub[]): ListedClub[] {
   return [...new Map(clubs.map((club) => [club.id, club])).values()];
 }
 
@@ -30,7 +30,7 @@ export function useExploreResults() {
     pinsQuery,
     pagesQuery,
     pins,
-    clubs: pages && removeRepeatedClubs(pages.flatMap((page) => page.clubs)),
+    clubs: pages && deduplicateClubs(pages.flatMap((page) => page.clubs)),
     total: pins?.reduce((sum, pin) => sum + pin.count, 0),
     isOutdated: Boolean(pinsQuery.data?.isOutdated ?? pages?.[0]?.isOutdated),
     isListTruncated: Boolean(pages?.[0]?.isOutdated && pages[0].next),

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Column, Icon, type IconName, Row, Text } from '../../components';
 import { joinFacts } from '../../lib/format';
 
-function Caution({ icon, text }: { icon: IconName; text: string }) {
+function NoticeRow({ icon, text }: { icon: IconName; text: string }) {
   return (
     <Row gap="xs">
       <Icon name={icon} size={14} color="accent" />
@@ -31,7 +31,7 @@ export function NoticeList({ notices }: { notices: readonly ClubNotice[] }) {
   return (
     <Column gap="xs">
       {notices.map((notice) => (
-        <Caution
+        <NoticeRow
           key={notice.id}
           icon="warning"
           text={joinFacts([notice.text, formatDateRange(notice)])}
@@ -43,5 +43,5 @@ export function NoticeList({ notices }: { notices: readonly ClubNotice[] }) {
 
 export function UnconfirmedNotice() {
   const { t } = useTranslation('teeTimes');
-  return <Caution icon="help-circle" text={t('sheet.unconfirmed')} />;
+  return <NoticeRow icon="help-circle" text={t('sheet.unconfirmed')} />;
 }

@@ -103,9 +103,9 @@ function countWithoutEach(filters: ActiveFilter[]): Sql {
 }
 
 function countUnknowns(filters: ActiveFilter[]): Sql {
-  const unknowableFilters = filters.filter(({ isUnknown }) => isUnknown);
+  const nullableFilters = filters.filter(({ isUnknown }) => isUnknown);
   return buildJsonObject(
-    unknowableFilters.map(({ name, isUnknown }) => [name, countReplacing(name, isUnknown)]),
+    nullableFilters.map(({ name, isUnknown }) => [name, countReplacing(name, isUnknown)]),
   );
 }
 

@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { Chip, ChipGroup, RadioChips } from '../../../components';
 import { formatHolesOption } from './filterLabels';
 import { toggleOption } from './filterValues';
-import { UnknowableSection } from './UnknowableSection';
+import { NullableFilterSection } from './NullableFilterSection';
 import { type FilterSectionProps, useFilters } from './useFilters';
 
 interface MultipleChoiceSectionProps<Option> extends FilterSectionProps {
@@ -29,7 +29,7 @@ function MultipleChoiceSection<Option extends string>({
   const optionCounts: Record<string, number> | undefined = counts?.options[name];
   const title = t(`sections.${name}`);
   return (
-    <UnknowableSection title={title} name={name} counts={counts}>
+    <NullableFilterSection title={title} name={name} counts={counts}>
       <ChipGroup label={title}>
         {options.map((option) => (
           <Chip
@@ -44,7 +44,7 @@ function MultipleChoiceSection<Option extends string>({
           />
         ))}
       </ChipGroup>
-    </UnknowableSection>
+    </NullableFilterSection>
   );
 }
 
@@ -95,13 +95,13 @@ export function RatingSection({ counts }: FilterSectionProps) {
     })),
   ];
   return (
-    <UnknowableSection title={t('sections.minRating')} name="minRating" counts={counts}>
+    <NullableFilterSection title={t('sections.minRating')} name="minRating" counts={counts}>
       <RadioChips
         label={t('sections.minRating')}
         options={options}
         value={filters.minRating}
         onChange={(minRating) => changeFilters({ minRating })}
       />
-    </UnknowableSection>
+    </NullableFilterSection>
   );
 }

@@ -1,11 +1,11 @@
 import { convertDistance, type Coordinates, type DistanceUnit } from '@marram/core';
 import { useTranslation } from 'react-i18next';
 import { RadioChips, Section } from '../../../components';
+import { formatRadius } from '../../../lib/format';
 import { usePreferences } from '../../../lib/preferences';
 import { useAppDispatch } from '../../../lib/store';
 import { areaRequested, getAreaAround } from '../exploreSlice';
 import { useDistanceOrigin, useExploreQuery } from '../useExploreQuery';
-import { formatRadius } from './filterLabels';
 import { useCourseCounts, useFilters } from './useFilters';
 
 const RADII: Record<DistanceUnit, number[]> = { mi: [10, 25, 50, 100], km: [20, 40, 80, 150] };

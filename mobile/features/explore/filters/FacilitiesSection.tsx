@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip, ChipGroup, FACILITY_ICONS, SwitchRow } from '../../../components';
 import { toggleOption } from './filterValues';
-import { UnknowableSection } from './UnknowableSection';
+import { NullableFilterSection } from './NullableFilterSection';
 import { type FilterSectionProps, useFilters } from './useFilters';
 
 const MAIN_FACILITIES: Facility[] = ['range', 'dining', 'walking'];
@@ -19,7 +19,7 @@ export function FacilitiesSection({ counts }: FilterSectionProps) {
   );
 
   return (
-    <UnknowableSection title={t('sections.facilities')} name={name} counts={counts}>
+    <NullableFilterSection title={t('sections.facilities')} name={name} counts={counts}>
       <ChipGroup label={t('sections.facilities')}>
         {(isExpanded ? FACILITIES : MAIN_FACILITIES).map((facility) => (
           <Chip
@@ -47,6 +47,6 @@ export function FacilitiesSection({ counts }: FilterSectionProps) {
           }
         />
       )}
-    </UnknowableSection>
+    </NullableFilterSection>
   );
 }

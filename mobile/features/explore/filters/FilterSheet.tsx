@@ -84,7 +84,7 @@ export function FilterSheet({ filterName, onShowAll, onClose }: FilterSheetProps
     >
       {isError && <Banner icon="cloud-offline" message={t('filters.countsUnavailable')} />}
       {sections.map(({ Section, names }) => (
-        <Section key={names[0]} counts={counts} isAlone={!showsAll} />
+        <Section key={names[0]} counts={counts} isStandalone={!showsAll} />
       ))}
     </Sheet>
   );

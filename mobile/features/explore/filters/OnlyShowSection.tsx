@@ -3,7 +3,7 @@ import { Column, SectionHeader, SwitchRow } from '../../../components';
 import { FilterSwitch } from './FilterSwitch';
 import { type FilterSectionProps, useFilters } from './useFilters';
 
-const FURTHER_SWITCHES = [
+const OTHER_SWITCH_NAMES = [
   'friendsPlayed',
   'played',
   'saved',
@@ -25,7 +25,7 @@ export function OnlyShowSection({ counts }: FilterSectionProps) {
         value={filters.played === false}
         onChange={(isOn) => changeFilters({ played: isOn ? false : undefined })}
       />
-      {FURTHER_SWITCHES.map((name) => (
+      {OTHER_SWITCH_NAMES.map((name) => (
         <FilterSwitch key={name} name={name} counts={counts} />
       ))}
     </Column>

@@ -5,7 +5,7 @@ import { formatInteger, formatQuantity } from '../../../lib/format';
 import { usePreferences } from '../../../lib/preferences';
 import { convertLengthRange, formatRange } from './filterLabels';
 import type { ValueRange } from './filterValues';
-import { UnknowableSection } from './UnknowableSection';
+import { NullableFilterSection } from './NullableFilterSection';
 import { type FilterSectionProps, useFilters } from './useFilters';
 
 function createSequence(first: number, last: number, step: number): number[] {
@@ -55,7 +55,7 @@ function RangeSection({
   const shownValue = draggedRange ? toValueRange(draggedRange, limits) : value;
 
   return (
-    <UnknowableSection title={t(`sections.${name}`)} name={name} counts={counts}>
+    <NullableFilterSection title={t(`sections.${name}`)} name={name} counts={counts}>
       <Column>
         <Row wrap justify="space-between">
           <Text variant="figure">
@@ -82,7 +82,7 @@ function RangeSection({
           }}
         />
       </Column>
-    </UnknowableSection>
+    </NullableFilterSection>
   );
 }
 

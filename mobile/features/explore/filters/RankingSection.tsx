@@ -3,20 +3,22 @@ import { Chip, ChipGroup, Section } from '../../../components';
 import { FilterSwitch } from './FilterSwitch';
 import { type FilterSectionProps, useFilters } from './useFilters';
 
-export function RankingSection({ counts, isAlone }: FilterSectionProps) {
+export function RankingSection({ counts, isStandalone }: FilterSectionProps) {
   const { t } = useTranslation('explore');
   const { filters, changeFilters } = useFilters();
   const lists = counts?.lists ?? [];
-  if (lists.length === 0 && !isAlone) return null;
+  if (lists.length === 0 && !isStandalone) return null;
 
   return (
     <Section title={t('sections.ranking')}>
-      {isAlone && <FilterSwitch name="ranked" counts={counts} />}
+      {isStandalone && <FilterSwitch name="ranked" counts={counts} />}
       <ChipGroup label={t('sections.ranking')}>
         {lists.map(({ id, count, ...list }) => {
           const isSelected = filters.listId?.id === id;
-          const hasNamesake = lists.some((other) => other.name === list.name && other.id !== id);
-          const name = hasNamesake
+          const hasDuplicateName = lists.some(
+            (other) => other.name === list.name && other.id !== id,
+          );
+          const name = hasDuplicateName
             ? t('listEdition', { ...list, year: String(list.year) })
             : list.name;
           return (

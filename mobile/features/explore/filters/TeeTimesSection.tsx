@@ -6,7 +6,7 @@ import { DayAndPartyPicker, formatPrice } from '../../teeTimes';
 import { selectIncludeUnknown } from '../exploreSlice';
 import { useExploreQuery } from '../useExploreQuery';
 import { FilterSwitch } from './FilterSwitch';
-import { UnknowableSection } from './UnknowableSection';
+import { NullableFilterSection } from './NullableFilterSection';
 import { type FilterSectionProps, useFilters } from './useFilters';
 
 function countPricedCourses({ prices }: CourseCounts, currency: string, maxCents = Infinity) {
@@ -47,7 +47,7 @@ function PriceChips({ counts, currency }: FilterSectionProps & { currency: strin
   );
 }
 
-export function TeeTimesSection({ counts, isAlone }: FilterSectionProps) {
+export function TeeTimesSection({ counts, isStandalone }: FilterSectionProps) {
   const { t } = useTranslation('explore');
   const { filters } = useFilters();
   const { center, dayLabel } = useExploreQuery();
@@ -56,11 +56,11 @@ export function TeeTimesSection({ counts, isAlone }: FilterSectionProps) {
   return (
     <>
       <Section title={t('teeTimesOn', { day: dayLabel })}>
-        {isAlone && <FilterSwitch name="hasTeeTimes" counts={counts} />}
+        {isStandalone && <FilterSwitch name="hasTeeTimes" counts={counts} />}
         <DayAndPartyPicker position={center} />
       </Section>
       {(currency ?? counts) && (
-        <UnknowableSection title={t('sections.price')} name="price" counts={counts}>
+        <NullableFilterSection title={t('sections.price')} name="price" counts={counts}>
           {currency ? (
             <PriceChips counts={counts} currency={currency} />
           ) : (
@@ -68,7 +68,7 @@ export function TeeTimesSection({ counts, isAlone }: FilterSectionProps) {
               {t('noPrices')}
             </Text>
           )}
-        </UnknowableSection>
+        </NullableFilterSection>
       )}
     </>
   );

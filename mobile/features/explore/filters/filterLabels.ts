@@ -1,14 +1,12 @@
 import {
-  convertDistance,
   convertLength,
   type CourseFilterName,
-  type DistanceUnit,
   type Facility,
   type HolesOption,
   type LengthUnit,
-  type UnknowableFilter,
+  type NullableFilter,
 } from '@marram/core';
-import { formatInteger, formatQuantity } from '../../../lib/format';
+import { formatInteger, formatQuantity, formatRadius } from '../../../lib/format';
 import { i18n } from '../../../lib/i18n';
 import type { Preferences } from '../../../lib/preferences';
 import { formatPrice } from '../../teeTimes';
@@ -18,10 +16,6 @@ const t = i18n.getFixedT(null, 'explore');
 
 export function formatHolesOption(option: HolesOption): string {
   return option === '27' ? t('orMore', { value: option }) : option;
-}
-
-export function formatRadius(radiusKm: number, unit: DistanceUnit): string {
-  return formatQuantity(formatInteger(convertDistance(radiusKm, 'km', unit)), unit);
 }
 
 /** "115 – 130", "115+" or "Up to 130". */
@@ -36,7 +30,7 @@ export function convertLengthRange({ min, max }: ValueRange, from: LengthUnit, t
 }
 
 /** "Include 4 courses with no lengths listed". */
-export function describeUnknowns(name: UnknowableFilter, count: number): string {
+export function describeUnknowns(name: NullableFilter, count: number): string {
   return t('unknown.label', {
     courses: t('courseCount', { count }),
     reason: t(`unknown.reasons.${name}`),

@@ -1,4 +1,4 @@
-import type { ClubListQuery, CourseCountsQuery, Gender, UnknowableFilter } from '@marram/core';
+import type { ClubListQuery, CourseCountsQuery, Gender, NullableFilter } from '@marram/core';
 import type { FilterValues } from './filterValues';
 
 export type ExploreParameters = Partial<
@@ -7,7 +7,7 @@ export type ExploreParameters = Partial<
 
 export function toFilterParameters(
   filters: FilterValues,
-  includeUnknown: UnknowableFilter[],
+  includeUnknown: NullableFilter[],
   gender: Gender,
 ): ExploreParameters {
   const { access, holes, kind, facilities, allFacilities, ...otherFilters } = filters;

@@ -10,7 +10,7 @@ export interface FilterSectionProps {
   /** Undefined until loaded, and when the server cannot be reached. */
   counts: CourseCounts | undefined;
   /** True in a chip's own sheet, which lacks the switches of the full one. */
-  isAlone?: boolean;
+  isStandalone?: boolean;
 }
 
 export function useFilters() {

@@ -37,13 +37,13 @@ function formatRank({ rank, listName }: CourseRank): string {
   return i18n.t('rank', { rank: String(rank), listName });
 }
 
-function describeStanding({ rating, rank }: ListedCourse): string {
+function describeRatingAndRank({ rating, rank }: ListedCourse): string {
   return joinFacts([describeRating(rating), rank && formatRank(rank)]);
 }
 
-function CourseStanding({ course: { rating, rank } }: { course: ListedCourse }) {
+function RatingAndRank({ course: { rating, rank } }: { course: ListedCourse }) {
   return (
-    <Row wrap style={styles.standing}>
+    <Row wrap style={styles.ratingAndRank}>
       <RatingLabel rating={rating} />
       {rank && (
         <Text variant="caption" color="accent" style={styles.shrink}>
@@ -83,7 +83,7 @@ export function ClubSummary({ club, course, onPress }: ClubSummaryProps) {
 
   return (
     <Touchable
-      label={joinFacts([title, placeAndDistance, facts, course && describeStanding(course)])}
+      label={joinFacts([title, placeAndDistance, facts, course && describeRatingAndRank(course)])}
       hint={t('openHint')}
       onPress={onPress}
       style={styles.club}
@@ -95,7 +95,7 @@ export function ClubSummary({ club, course, onPress }: ClubSummaryProps) {
             {line}
           </Text>
         ))}
-        {course && <CourseStanding course={course} />}
+        {course && <RatingAndRank course={course} />}
       </Column>
       {distanceKm !== null && !isLargeText && (
         <Tile
@@ -114,7 +114,7 @@ export function CourseSummary({ course, onPress }: { course: ListedCourse; onPre
   const facts = formatCourseFacts(course, usePreferences().lengthUnit);
   return (
     <Touchable
-      label={joinFacts([course.name, facts, describeStanding(course)])}
+      label={joinFacts([course.name, facts, describeRatingAndRank(course)])}
       hint={t('openHint')}
       onPress={onPress}
       style={styles.course}
@@ -125,7 +125,7 @@ export function CourseSummary({ course, onPress }: { course: ListedCourse; onPre
           {facts}
         </Text>
       )}
-      <CourseStanding course={course} />
+      <RatingAndRank course={course} />
     </Touchable>
   );
 }
@@ -133,6 +133,6 @@ export function CourseSummary({ course, onPress }: { course: ListedCourse; onPre
 const styles = StyleSheet.create({
   club: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
   course: { minHeight: MIN_TOUCH_SIZE, gap: spacing.xxs },
-  standing: { columnGap: spacing.sm, rowGap: 0 },
+  ratingAndRank: { columnGap: spacing.sm, rowGap: 0 },
   shrink: { flexShrink: 1 },
 });

@@ -2,7 +2,7 @@ import {
   type CourseFilterName,
   formatNearParameter,
   getDistanceKm,
-  unknowableFilterSchema,
+  nullableFilterSchema,
 } from '@marram/core';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
@@ -68,7 +68,7 @@ function NearestMatchButton() {
   );
 }
 
-/** The ways out of an empty result: drop one filter, include unknown values, or go further. */
+/** Offers to remove one filter, to include unknown values, or to move to the nearest match. */
 export function NoResultsActions() {
   const { t } = useTranslation('explore');
   const dispatch = useAppDispatch();
@@ -81,7 +81,7 @@ export function NoResultsActions() {
     ...counts?.without,
     distance: mapAreaCounts?.total,
   });
-  const unknowns = findHighestCount(unknowableFilterSchema.options, counts?.unknown);
+  const unknowns = findHighestCount(nullableFilterSchema.options, counts?.unknown);
 
   return (
     <>

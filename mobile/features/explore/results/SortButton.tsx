@@ -2,7 +2,7 @@ import { type ClubSort, clubSortSchema } from '@marram/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Icon, RadioChips, Sheet, Text, Touchable } from '../../../components';
+import { ChoiceSheet, Icon, Text, Touchable } from '../../../components';
 import { useAppDispatch } from '../../../lib/store';
 import { MIN_TOUCH_SIZE, spacing } from '../../../lib/theme';
 import { sortChanged } from '../exploreSlice';
@@ -11,11 +11,6 @@ export function SortButton({ sort }: { sort: ClubSort }) {
   const { t } = useTranslation('explore');
   const dispatch = useAppDispatch();
   const [isOpen, setIsOpen] = useState(false);
-
-  function selectSort(nextSort: ClubSort): void {
-    dispatch(sortChanged(nextSort));
-    setIsOpen(false);
-  }
 
   return (
     <>
@@ -30,14 +25,13 @@ export function SortButton({ sort }: { sort: ClubSort }) {
         <Icon name="chevron-down" size={14} color="accent" />
       </Touchable>
       {isOpen && (
-        <Sheet title={t('sort.title')} onClose={() => setIsOpen(false)}>
-          <RadioChips
-            label={t('sort.title')}
-            options={clubSortSchema.options.map((value) => ({ value, label: t(`sort.${value}`) }))}
-            value={sort}
-            onChange={selectSort}
-          />
-        </Sheet>
+        <ChoiceSheet
+          title={t('sort.title')}
+          options={clubSortSchema.options.map((value) => ({ value, label: t(`sort.${value}`) }))}
+          value={sort}
+          onChange={(nextSort) => dispatch(sortChanged(nextSort))}
+          onClose={() => setIsOpen(false)}
+        />
       )}
     </>
   );

@@ -1,7 +1,6 @@
 import { getPriceLimits } from '@marram/core';
-import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, RadioChips, Sheet, Text } from '../../../components';
+import { Button, ChoiceSheet, Sheet, Text } from '../../../components';
 import { useServices } from '../../../lib/services';
 import { PartySizeChips } from '../day/DayAndPartyPicker';
 import type { TeeTimeDay } from '../day/useTeeTimeDay';
@@ -10,34 +9,6 @@ import { teeTimeSearchSchema, useTeeTimeSearch } from '../teeTimesSlice';
 
 interface CloseProps {
   onClose: () => void;
-}
-
-interface ChoiceSheetProps<Value> extends PropsWithChildren<CloseProps> {
-  title: string;
-  options: { value: Value; label: string }[];
-  value: Value;
-  onChange: (value: Value) => void;
-}
-
-/** Closes on a choice. */
-function ChoiceSheet<Value>({
-  title,
-  options,
-  value,
-  onChange,
-  onClose,
-  children,
-}: ChoiceSheetProps<Value>) {
-  function selectValue(nextValue: Value): void {
-    onChange(nextValue);
-    onClose();
-  }
-  return (
-    <Sheet title={title} onClose={onClose}>
-      <RadioChips label={title} options={options} value={value} onChange={selectValue} />
-      {children}
-    </Sheet>
-  );
 }
 
 export function CalendarSheet({ day, onClose }: CloseProps & { day: TeeTimeDay }) {

@@ -1,11 +1,12 @@
 import { getMatchingSlots, type TeeTimeResult } from '@marram/core';
 import { useTranslation } from 'react-i18next';
 import { Button, EmptyState } from '../../../components';
+import { formatRadius } from '../../../lib/format';
 import { usePreferences } from '../../../lib/preferences';
 import { useCurrentMinute } from '../../../lib/useCurrentMinute';
 import type { TeeTimeDay } from '../day/useTeeTimeDay';
 import { NO_FILTERS, useTeeTimeSearch } from '../teeTimesSlice';
-import { formatRadius, RADIUS_CHOICES } from './radius';
+import { RADIUS_CHOICES } from './radius';
 
 /** Says why none of `results` has a matching slot, and offers the change most likely to help. */
 export function NoResults({ results, day }: { results: TeeTimeResult[]; day: TeeTimeDay }) {

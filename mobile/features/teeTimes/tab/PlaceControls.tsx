@@ -9,6 +9,7 @@ import {
   Section,
   Sheet,
 } from '../../../components';
+import { formatRadius } from '../../../lib/format';
 import { locateDevice, useHomePosition } from '../../../lib/location';
 import { usePreferences } from '../../../lib/preferences';
 import { useUser } from '../../../lib/session';
@@ -16,7 +17,7 @@ import { useAppDispatch } from '../../../lib/store';
 import { showErrorToast } from '../../../lib/toast';
 import { PlacePickerSheet } from '../../search';
 import { useTeeTimeSearch } from '../teeTimesSlice';
-import { formatRadius, RADIUS_CHOICES } from './radius';
+import { RADIUS_CHOICES } from './radius';
 
 function useHomePlace() {
   const { t } = useTranslation('teeTimes');

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Chip, ChipScroller, Column, IconButton } from '../../../components';
-import { joinFacts } from '../../../lib/format';
+import { formatRadius, joinFacts } from '../../../lib/format';
 import { usePreferences } from '../../../lib/preferences';
 import { spacing } from '../../../lib/theme';
 import { DayStrip } from '../day/DayStrip';
@@ -13,7 +13,6 @@ import { formatPrice, formatWindow } from '../format';
 import { useTeeTimeSearch } from '../teeTimesSlice';
 import { CalendarSheet, HolesSheet, PlayersSheet, PriceSheet } from './ChoiceSheets';
 import { PlaceSheet } from './PlaceControls';
-import { formatRadius } from './radius';
 import { WindowSheet } from './WindowSheet';
 
 const FILTER_NAMES = ['window', 'players', 'price', 'holes'] as const;

@@ -1,4 +1,4 @@
-import type { UnknowableFilter } from '@marram/core';
+import type { NullableFilter } from '@marram/core';
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -12,7 +12,7 @@ import { describeUnknowns } from './filterLabels';
 import type { FilterSectionProps } from './useFilters';
 
 interface UnknownsCheckboxProps {
-  name: UnknowableFilter;
+  name: NullableFilter;
   count: number;
   isInHeader: boolean;
 }
@@ -37,13 +37,18 @@ function UnknownsCheckbox({ name, count, isInHeader }: UnknownsCheckboxProps) {
   );
 }
 
-interface UnknowableSectionProps extends PropsWithChildren<FilterSectionProps> {
+interface NullableFilterSectionProps extends PropsWithChildren<FilterSectionProps> {
   title: string;
-  name: UnknowableFilter;
+  name: NullableFilter;
 }
 
 /** A section that says how many courses its filter drops for lack of data, and offers them. */
-export function UnknowableSection({ title, name, counts, children }: UnknowableSectionProps) {
+export function NullableFilterSection({
+  title,
+  name,
+  counts,
+  children,
+}: NullableFilterSectionProps) {
   const isLargeText = useIsLargeText();
   const count = counts?.unknown[name] ?? 0;
   const checkbox = count > 0 && (
