@@ -125,7 +125,13 @@ describe('a tee', () => {
 });
 
 describe('a nine-hole tee on an 18-hole course', () => {
-  const teeSet = { rating: 33.1, slope: 110, par: 36, pars: Array(9).fill(4), lengths: Array(9).fill(300) };
+  const teeSet = {
+    rating: 33.1,
+    slope: 110,
+    par: 36,
+    pars: Array(9).fill(4),
+    lengths: Array(9).fill(300),
+  };
   const layout = buildCourseLayout(createCard({ holeCount: 18, teeSets: [teeSet] }));
 
   test('has the par of all 18 holes', () => {

@@ -1,2 +1,2 @@
-export { importCatalogue, type ImportReport } from './importCatalogue';
+export { importCatalogue } from './importCatalogue';
 export { formatReport } from './report';

@@ -17,7 +17,11 @@ const MAX_OWN_TEE_SETS_PER_COURSE = 20;
 const DELETED_MESSAGE = 'You deleted these tees.';
 const PUBLISHED_MESSAGE = 'These tees are published. Use “Report an error” to have them changed.';
 
-async function validateAgainstCourse(db: Queryable, userId: string, teeSet: NewTeeSet): Promise<void> {
+async function validateAgainstCourse(
+  db: Queryable,
+  userId: string,
+  teeSet: NewTeeSet,
+): Promise<void> {
   const card = await getScorecard(db, teeSet.courseId, userId);
   const holeCount = getListedHoleCount(card);
   // A nine with a second set of tees has 18 holes on its card.

@@ -9,7 +9,6 @@ export const MAX_BAG_TEXT_LENGTH = 60;
 export const MAX_LOFT_DEGREES = 80;
 
 export const bagClubTypeSchema = z.enum(['driver', 'wood', 'hybrid', 'iron', 'wedge', 'putter']);
-export type BagClubType = z.infer<typeof bagClubTypeSchema>;
 
 export const bagClubFieldsSchema = z.object({
   type: bagClubTypeSchema,

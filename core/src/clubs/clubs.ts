@@ -89,7 +89,6 @@ const clubRoundSchema = z.object({
   holeCount: z.int().nullable(),
   totalStrokes: z.int(),
 });
-export type ClubRound = z.infer<typeof clubRoundSchema>;
 
 /** The parts of a club's page below its first screen. */
 export const clubConnectionsSchema = z.object({

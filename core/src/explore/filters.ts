@@ -22,11 +22,9 @@ export const holesOptionSchema = z.enum(['9', '18', '27']);
 export type HolesOption = z.infer<typeof holesOptionSchema>;
 
 export const courseKindSchema = z.enum(['full_length', 'executive', 'par_3']);
-export type CourseKind = z.infer<typeof courseKindSchema>;
 
 /** The minimum ratings that GET /clubs/counts reports. The filter accepts any value. */
 export const minRatingOptionSchema = z.enum(['3.5', '4.0', '4.5']);
-export type MinRatingOption = z.infer<typeof minRatingOptionSchema>;
 
 export const clubSortSchema = z.enum(['distance', 'rating', 'rank', 'price', 'name']);
 export type ClubSort = z.infer<typeof clubSortSchema>;

@@ -58,14 +58,12 @@ export const feedDaySchema = feedBatchSchema
     message: 'Expected the slots of an open day, or [] if it is sold out',
   });
 export type FeedDay = z.infer<typeof feedDaySchema>;
-export type FeedDayInput = z.input<typeof feedDaySchema>;
 
 export const feedDayPatchSchema = feedBatchSchema.extend({
   upsert: feedSlotsSchema.default([]),
   remove: z.array(slotIdSchema).max(MAX_SLOTS_PER_DAY).default([]),
 });
 export type FeedDayPatch = z.infer<typeof feedDayPatchSchema>;
-export type FeedDayPatchInput = z.input<typeof feedDayPatchSchema>;
 
 export const feedReceiptSchema = z.object({
   date: dateSchema,

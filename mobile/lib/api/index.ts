@@ -1,3 +1,3 @@
 export { api, type Cached } from './api';
-export { getErrorMessage, isRequestError, isTransientError, type RequestError } from './errors';
+export { getErrorMessage, isRequestError } from './errors';
 export type { CacheTag } from './tags';

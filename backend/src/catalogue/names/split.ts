@@ -45,7 +45,8 @@ function splitAtPreposition(text: string): NameSplit | null {
   const [, course, club] = /^(.+?) at (.+)$/i.exec(text) ?? [];
   if (!course || !club || /\bclub$|^(the )?(golf|(golf )?courses?)$/i.test(course)) return null;
   // In "The Quarry at La Quinta Short Course" the course comes last.
-  const endsInCourse = hasCourseSuffix(club) || (!CLUB_ENDING_PATTERN.test(club) && splitBeforeLayoutWords(club));
+  const endsInCourse =
+    hasCourseSuffix(club) || (!CLUB_ENDING_PATTERN.test(club) && splitBeforeLayoutWords(club));
   if (endsInCourse && !isLayoutName(course)) return null;
   // "The Cliffs at Glassy Golf Course" and "Harbour Town Golf Links at Sea Pines Resort" can stand alone.
   const canStandAlone = /^the |\b(golf|links)\b/i.test(course) && !hasCourseSuffix(course);

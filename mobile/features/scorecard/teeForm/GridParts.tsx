@@ -1,7 +1,7 @@
 import { sumKnownValues } from '@marram/core';
 import type { PropsWithChildren, Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
-import { Row, Text } from '../../../components';
+import { FieldError, Row, Text } from '../../../components';
 import { parseNumberInput } from '../../../lib/numberInput';
 import { colors, fonts, MIN_TOUCH_SIZE, radius } from '../../../lib/theme';
 import { GRID_COLUMNS, type GridTexts } from './teeSetForm';
@@ -36,11 +36,7 @@ export function GridHoleRow({
         </Text>
         {children}
       </Row>
-      {error !== undefined && (
-        <Text role="alert" aria-live="polite" variant="caption" color="bad" align="right">
-          {error}
-        </Text>
-      )}
+      {error !== undefined && <FieldError message={error} />}
     </>
   );
 }
