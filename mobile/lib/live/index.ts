@@ -1,1 +1,2 @@
+export type { LiveClient } from './liveClient';
 export { LiveProvider, useConnectionState, useLiveChannels, useLiveClient } from './LiveProvider';
