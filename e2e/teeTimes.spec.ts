@@ -159,17 +159,18 @@ test('a dropped socket shows "updating…", polls, and catches up on reconnectin
   area,
 }) => {
   const course = await area.addCourse('Basin Links', THREE_SLOTS);
-  let openSocket;
+  // The local push gateway has a socket of its own.
+  const openSockets = [];
   let isSocketBlocked = false;
   await page.routeWebSocket(/\/ws\?/, (socket) => {
     if (isSocketBlocked) return socket.close();
-    openSocket = socket;
+    openSockets.push(socket);
     socket.connectToServer();
   });
   await openTeeTimes(page);
 
   isSocketBlocked = true;
-  await openSocket.close();
+  await Promise.all(openSockets.map((socket) => socket.close()));
   await expect(page.getByText('updating…')).toBeVisible();
   await course.patchDay(area.date, { remove: ['07:40'] });
   await page.clock.fastForward(POLL_INTERVAL_MS);

@@ -74,7 +74,7 @@ function selectCandidates(table: Sql, match: Sql, limit: Sql): Sql {
 }
 
 const RANKED_COURSES = sql`
-  SELECT course_id,
+  SELECT course_id, earth_point,
     2 * (lexemes @@ input.all_in_name)::integer
       + 1.5 * (lexemes @@ input.any_in_name)::integer::float8
       + (lexemes @@ input.whole_words IS TRUE)::integer
@@ -94,9 +94,11 @@ const RANKED_PLACES = sql`
       + 1.5 * (lexemes @@ input.whole_words IS TRUE)::integer::float8
       + 1.5 * (folded_name ^@ ANY (input.first_words))::integer::float8
       - 0.6 * length(ts_delete(to_lexemes(folded_name), input.ignored_name_words))::float8
-      + coalesce(2 / (1 + (to_earth_point(lat, lng) <-> input.origin) / 150), 0) AS score
+      -- St Andrews in Scotland is smaller than its namesake in South Carolina, but has the golf.
+      + 0.4 * (earth_point <-> best_course_point < 10 IS TRUE)::integer::float8
+      + coalesce(2 / (1 + (earth_point <-> input.origin) / 150), 0) AS score
   FROM (${selectCandidates(sql`places`, sql`input.place_match`, PLACES_PER_PASS)}) AS candidate,
-    fold_search_text(name) AS folded_name
+    fold_search_text(name) AS folded_name, to_earth_point(lat, lng) AS earth_point
   ORDER BY score DESC, id
   LIMIT ${PLACE_LIMIT}`;
 
@@ -129,7 +131,8 @@ export function findSearchMatches(
     )
     SELECT courses, places, has_prominent_place
     FROM input, LATERAL (
-      SELECT coalesce(json_agg(result ORDER BY score DESC, result.name), '[]') AS courses
+      SELECT coalesce(json_agg(result ORDER BY score DESC, result.name), '[]') AS courses,
+        (array_agg(earth_point ORDER BY score DESC))[1] AS best_course_point
       FROM (${RANKED_COURSES}) AS ranked, LATERAL (
         SELECT course.id, club.id AS "clubId", course.name, club.name AS "clubName",
           club.access_type AS "accessType", course.holes, club.town, club.region,

@@ -153,6 +153,14 @@ describe('places', () => {
     expect((await searchPlaces('portmere', '43.1,-70'))[0].regionCode).toBe('ME');
   });
 
+  test('the town of the best course comes before a slightly larger namesake', async () => {
+    const town = { name: 'Kilbarrow', country: 'GB', lng: -3 };
+    await insertRow(db, 'places', { ...town, id: 'larger', lat: 51, population: 21_000 });
+    await insertRow(db, 'places', { ...town, id: 'golfing', lat: 56, population: 17_000 });
+    await createCourse('Kilbarrow Links', { lat: 56.01, lng: -3 });
+    expect((await searchPlaces('kilbarrow'))[0].id).toBe('golfing');
+  });
+
   test('a state code selects among namesakes', async () => {
     expect(await searchPlaces('portmere tx')).toMatchObject([{ regionCode: 'TX' }]);
   });

@@ -6,6 +6,7 @@ import { openClub } from '../../lib/clubPreview';
 import { joinFacts } from '../../lib/format';
 import { i18n } from '../../lib/i18n';
 import { spacing } from '../../lib/theme';
+import { useIsLargeText } from '../../lib/useIsLargeText';
 
 function formatEntryTitle({ name, clubName }: RankingEntry): string {
   return clubName === null ? name : formatCourseTitle({ name, clubName });
@@ -19,6 +20,7 @@ export function describeEntry(entry: RankingEntry): string {
 export function RankingRow({ entry }: { entry: RankingEntry }) {
   const { t } = useTranslation(['rankings', 'common']);
   const { clubId, clubName, accessType, town, region, regionCode, country, isPlayed } = entry;
+  const isLargeText = useIsLargeText();
   const isLinked = clubId !== null && clubName !== null;
   const facts = joinFacts([
     formatLocality(entry) || entry.printedPlace,
@@ -68,7 +70,7 @@ export function RankingRow({ entry }: { entry: RankingEntry }) {
       style={styles.card}
     >
       {content}
-      <Icon name="chevron-forward" color="secondary" />
+      {!isLargeText && <Icon name="chevron-forward" color="secondary" />}
     </CardButton>
   );
 }

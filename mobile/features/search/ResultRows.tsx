@@ -11,6 +11,7 @@ import { Icon, ListRow, Text } from '../../components';
 import { formatDistance, joinFacts } from '../../lib/format';
 import { useOrigin } from '../../lib/location';
 import { usePreferences } from '../../lib/preferences';
+import { useIsLargeText } from '../../lib/useIsLargeText';
 import type { NamedPlace } from './searchSlice';
 
 export function CourseResultRow({
@@ -23,6 +24,7 @@ export function CourseResultRow({
   const { t } = useTranslation();
   const origin = useOrigin();
   const { distanceUnit } = usePreferences();
+  const isLargeText = useIsLargeText();
   const title = formatCourseTitle(course);
   const distance = origin && formatDistance(getDistanceKm(origin, course), distanceUnit);
   const subtitle = joinFacts([
@@ -34,12 +36,12 @@ export function CourseResultRow({
   return (
     <ListRow
       title={title}
-      subtitle={subtitle}
+      subtitle={joinFacts([subtitle, isLargeText && distance])}
       label={joinFacts([title, subtitle, distance])}
       leading={<Icon name="golf" size={18} color="accent" />}
       trailing={
         <Text variant="caption" color="secondary">
-          {distance}
+          {!isLargeText && distance}
         </Text>
       }
       onPress={onPress}

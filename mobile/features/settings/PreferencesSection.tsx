@@ -9,7 +9,7 @@ import { useAppDispatch } from '../../lib/store';
 function PreferenceRow<Value>(props: ComponentProps<typeof RadioChips<Value>>) {
   return (
     <Row wrap justify="space-between">
-      <Text>{props.label}</Text>
+      <Text style={styles.label}>{props.label}</Text>
       <RadioChips chipStyle={styles.chip} {...props} />
     </Row>
   );
@@ -53,5 +53,7 @@ export function PreferencesSection() {
 }
 
 const styles = StyleSheet.create({
+  // Equal widths make all rows wrap together on a narrow screen.
+  label: { minWidth: 120 },
   chip: { minWidth: 102 },
 });
