@@ -15,12 +15,16 @@ export const EXPO_ENVIRONMENT = {
   EXPO_NO_TYPESCRIPT_SETUP: '1',
 };
 
-/** Bundles the dev client for the browser in production mode. */
+/** Bundles the dev client in production mode. On two cores Metro defaults to one worker. */
 export async function exportWebBuild(): Promise<void> {
-  await promisify(execFile)('npx', ['expo', 'export', '--platform', 'web', '--no-minify'], {
-    cwd: DEV_PROJECT_DIRECTORY,
-    env: { ...process.env, ...EXPO_ENVIRONMENT },
-  });
+  await promisify(execFile)(
+    'npx',
+    ['expo', 'export', '--platform', 'web', '--no-minify', '--max-workers', '2'],
+    {
+      cwd: DEV_PROJECT_DIRECTORY,
+      env: { ...process.env, ...EXPO_ENVIRONMENT },
+    },
+  );
 }
 
 export function serveWebBuild(): Promise<HttpListener> {
